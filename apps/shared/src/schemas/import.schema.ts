@@ -1,0 +1,37 @@
+import { Type, type Static } from 'typebox';
+import { FIELD_ERROR_CODES } from '../errorCodes';
+import { CountSchema } from './common.schema';
+
+const ImportIssueSchema = Type.Object({
+  column: Type.Optional(Type.String()),
+  code: Type.Enum([
+    ...FIELD_ERROR_CODES,
+    'unknownValue',
+    'unknownId',
+    'duplicateRow',
+    'ambiguousMatch',
+    'unpublishable',
+  ]),
+  value: Type.Optional(Type.String()),
+});
+export type ImportIssue = Static<typeof ImportIssueSchema>;
+
+const ImportRowSchema = Type.Object({
+  rowNumber: Type.Integer({ description: 'As a spreadsheet program numbers it' }),
+  name: Type.String(),
+  action: Type.Enum(['create', 'update', 'unchanged', 'skip']),
+  changedColumns: Type.Array(Type.String()),
+  issues: Type.Array(ImportIssueSchema),
+});
+export type ImportRow = Static<typeof ImportRowSchema>;
+
+export const ImportReportSchema = Type.Object({
+  dryRun: Type.Boolean(),
+  createdCount: CountSchema,
+  updatedCount: CountSchema,
+  unchangedCount: CountSchema,
+  skippedCount: CountSchema,
+  ignoredColumns: Type.Array(Type.String()),
+  rows: Type.Array(ImportRowSchema),
+});
+export type ImportReport = Static<typeof ImportReportSchema>;
