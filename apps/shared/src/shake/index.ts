@@ -1,1 +1,7 @@
-export {};
+export {
+  addRecentRestaurantId,
+  pickRandomRestaurant,
+  type LockedFilters,
+  type RandomPick,
+} from './randomPick';
+export { createShakeDetector, type AccelerationSample } from './shakeDetector';
