@@ -1,1 +1,13 @@
-export {};
+export { formatPhone, parseEmail, parsePhone, parseWebUrl } from './contacts';
+export { parseCoordinates } from './coordinates';
+export { parseCuisineLabel } from './cuisineLabels';
+export { parseDate, parseTime } from './dateTime';
+export { createLabelLookup, normalizeLabel } from './labelLookup';
+export { parsePrice } from './price';
+export { validateForPublishing } from './publishing';
+export { parseRestaurantInput, RESTAURANT_TEXT_PARSERS, type RestaurantTextField } from './restaurantInput';
+export { RESTAURANT_MAX_COUNTS, RESTAURANT_MAX_LENGTHS } from './restaurantLimits';
+export type { ParseResult, ValueResult } from './results';
+export { parseReviewInput } from './reviewInput';
+export { parseSuggestionInput } from './suggestionInput';
+export { countCharacters } from './text';
