@@ -1,0 +1,29 @@
+import { format } from 'node:util';
+import { AppState } from 'react-native';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Remove this filter when react-native-modal stops using InteractionManager.
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!format(...values).startsWith('InteractionManager has been deprecated')) printWarning(...values);
+};
+
+let consoleErrors: string[] = [];
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  consoleErrors = [];
+  // A test that expects an error replaces this with `jest.spyOn(console, 'error').mockImplementation()`.
+  console.error = (...values) => consoleErrors.push(format(...values));
+});
+
+afterEach(() => {
+  if (consoleErrors.length > 0) throw new Error(`Unexpected console.error:\n\n${consoleErrors.join('\n\n')}`);
+});
