@@ -8,9 +8,14 @@ const ImportIssueSchema = Type.Object({
     ...FIELD_ERROR_CODES,
     'unknownValue',
     'unknownId',
+    // `value` is the number of the row that is used for the same restaurant.
     'duplicateRow',
     'ambiguousMatch',
     'unpublishable',
+    // The spreadsheet program replaced the typed text, as with `11-3` turned into a date.
+    'autoConverted',
+    // A CSV row has more cells than the header, usually because of an unquoted comma.
+    'extraCells',
   ]),
   value: Type.Optional(Type.String()),
 });
@@ -32,6 +37,9 @@ export const ImportReportSchema = Type.Object({
   unchangedCount: CountSchema,
   skippedCount: CountSchema,
   ignoredColumns: Type.Array(Type.String()),
+  ignoredSheets: Type.Optional(
+    Type.Array(Type.String(), { description: 'Other sheets of the workbook that hold data' }),
+  ),
   rows: Type.Array(ImportRowSchema),
 });
 export type ImportReport = Static<typeof ImportReportSchema>;
