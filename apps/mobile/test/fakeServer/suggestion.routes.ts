@@ -1,0 +1,58 @@
+import {
+  getIslandTime,
+  MAX_SUGGESTIONS_PER_DAY,
+  parseSuggestionInput,
+  type SuggestionInput,
+} from '@kerasma/shared';
+import { v4 as createUuid } from 'uuid';
+import {
+  HttpError,
+  requireAuthorId,
+  requireById,
+  requireValid,
+  respondWithList,
+  type RouteHandler,
+} from './http';
+import { listPublishedRestaurants, toSuggestion } from './queries';
+import { getTimestamp, sortNewestFirst, type FakeServerState, type StoredSuggestion } from './state';
+
+function listOwnSuggestions(state: FakeServerState, authorId: string): StoredSuggestion[] {
+  return state.suggestions.filter(suggestion => suggestion.authorId === authorId);
+}
+
+function isCreatedToday({ createdAt }: StoredSuggestion): boolean {
+  return getIslandTime(new Date(createdAt)).date === getIslandTime(new Date()).date;
+}
+
+export const SUGGESTION_ROUTES = {
+  'POST /suggestions': context => {
+    const { state } = context;
+    const authorId = requireAuthorId(context);
+    const input = requireValid(parseSuggestionInput(context.body as SuggestionInput));
+
+    const stored = state.suggestions.find(suggestion => suggestion.id === input.id);
+    if (stored && stored.authorId !== authorId) throw new HttpError('conflict');
+    if (stored) return { status: 200, body: toSuggestion(stored) };
+
+    if (input.restaurantId) requireById(listPublishedRestaurants(state), input.restaurantId);
+    if (listOwnSuggestions(state, authorId).filter(isCreatedToday).length >= MAX_SUGGESTIONS_PER_DAY) {
+      throw new HttpError('suggestionLimitReached');
+    }
+    const suggestion: StoredSuggestion = {
+      ...input,
+      id: input.id ?? createUuid(),
+      authorId,
+      status: 'new',
+      createdAt: getTimestamp(),
+    };
+    state.suggestions.push(suggestion);
+    return { status: 201, body: toSuggestion(suggestion) };
+  },
+
+  'GET /suggestions/mine': context => {
+    const suggestions = listOwnSuggestions(context.state, requireAuthorId(context));
+    return respondWithList(
+      sortNewestFirst(suggestions, suggestion => suggestion.createdAt).map(toSuggestion),
+    );
+  },
+} satisfies Record<string, RouteHandler>;
