@@ -1,9 +1,14 @@
-export { listAreas, type AreaSummary } from './areas';
-export { createCatalogIndex, type CatalogIndex } from './catalogIndex';
+export {
+  buildTextIndexSlice,
+  createCatalogIndex,
+  listAreas,
+  type AreaSummary,
+  type CatalogIndex,
+} from './catalogIndex';
 export { getSearchCompletions, type DishSummary, type SearchCompletions } from './completions';
-export { filterByText } from './filterByText';
+export { createTextFilter, filterByText } from './filterByText';
 export { getLikePercentage, getLikeScore } from './likes';
-export { normalizeSearchText } from './normalize';
+export { normalizeSearchText } from './phoneticKeys';
 export {
   countCatalogMatches,
   findMostRestrictiveCriterion,

@@ -3,6 +3,8 @@ import type { VoteCounts } from '../schemas';
 /** The standard normal quantile of a 95% confidence interval. */
 const Z_SCORE = 1.96;
 
+export const NO_VOTES: VoteCounts = { likeCount: 0, dislikeCount: 0 };
+
 /** Returns undefined when there are no votes. */
 export function getLikePercentage({ likeCount, dislikeCount }: VoteCounts): number | undefined {
   const voteCount = likeCount + dislikeCount;

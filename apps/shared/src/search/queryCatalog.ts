@@ -1,10 +1,10 @@
 import type { Language } from '../constants';
 import { getDistanceMeters, type Coordinates } from '../geo';
-import { getIslandTime, getMonthNumber, isOpenAt } from '../hours';
+import { getIslandTime, isOpenAt } from '../hours';
 import type { CatalogRestaurant, MenuItem, VoteCounts } from '../schemas';
-import type { CatalogIndex } from './catalogIndex';
-import { filterByText } from './filterByText';
-import { getLikeScore } from './likes';
+import { getNameRanks, getTextMatches, type CatalogIndex } from './catalogIndex';
+import { createFilterPredicate } from './filterPredicate';
+import { getLikeScore, NO_VOTES } from './likes';
 import {
   listFilterCriteria,
   removeFilterCriterion,
@@ -17,11 +17,14 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 
 export interface CatalogQuery {
   filter: SearchFilter;
+  /** Without `origin`, `distance` sorts by relevance. */
   sort: SortOrder;
   now: Date;
   voteCountsById: Record<string, VoteCounts>;
   origin?: Coordinates;
+  /** Applies only with `origin`. */
   radiusMeters?: number;
+  /** Chooses the name to sort by, and its alphabet. The default is English. */
   language?: Language;
 }
 
@@ -31,45 +34,62 @@ export interface SearchResult {
   matchedDish?: MenuItem;
 }
 
-function findMatches(
-  index: CatalogIndex,
-  { filter, now, origin, radiusMeters }: CatalogQuery,
-): SearchResult[] {
-  const islandTime = getIslandTime(now);
-  const openAt = filter.openAt ? getIslandTime(new Date(filter.openAt)) : undefined;
-  return filterByText(index.restaurants, filter.query, r => [
-    r.name,
-    r.nameGreek,
-    r.area,
-    r.areaGreek,
-    ...r.menu.map(dish => dish.name),
-  ])
-    .filter(
-      r =>
-        (filter.regions.length === 0 || filter.regions.includes(r.region)) &&
-        (!filter.area ||
-          r.area === filter.area ||
-          (filter.regions.length > 0 && filter.areaRegion !== undefined && filter.areaRegion !== r.region)) &&
-        (filter.priceLevels.length === 0 || filter.priceLevels.includes(r.priceLevel)) &&
-        (filter.cuisines.length === 0 || filter.cuisines.some(cuisine => r.cuisines.includes(cuisine))) &&
-        filter.features.every(feature => r.features.includes(feature)) &&
-        (!filter.openThisMonth || r.seasonMonths.includes(getMonthNumber(islandTime.date))) &&
-        (!filter.openNow || isOpenAt(r, islandTime)) &&
-        (!openAt || isOpenAt(r, openAt)),
-    )
-    .map(restaurant => ({ restaurant, distanceMeters: origin && getDistanceMeters(origin, restaurant) }))
-    .filter(result => (result.distanceMeters ?? 0) <= (radiusMeters ?? Infinity));
+interface Match {
+  result: SearchResult;
+  restaurantIndex: number;
+  textScore: number;
+  /** Lower sorts first. */
+  sortKey: number;
 }
 
-export function queryCatalog(index: CatalogIndex, query: CatalogQuery): SearchResult[] {
-  const getScore = ({ restaurant }: SearchResult): number =>
-    getLikeScore(query.voteCountsById[restaurant.id] ?? { likeCount: 0, dislikeCount: 0 });
-  return findMatches(index, query).sort((a, b) => {
-    if (query.sort === 'distance') return (a.distanceMeters ?? 0) - (b.distanceMeters ?? 0);
-    return query.sort === 'name'
-      ? a.restaurant.name.localeCompare(b.restaurant.name)
-      : getScore(b) - getScore(a);
+function findMatches(
+  index: CatalogIndex,
+  { filter, now, origin, radiusMeters = Infinity }: CatalogQuery,
+): Match[] {
+  const text = filter.query.trim();
+  const textMatches = text ? getTextMatches(index, text) : undefined;
+  const matchesFilter = createFilterPredicate(index, filter, now);
+
+  const matches: Match[] = [];
+  index.restaurants.forEach((restaurant, restaurantIndex) => {
+    const textScore = textMatches ? textMatches.scores[restaurantIndex] : 1;
+    if (!textScore || !matchesFilter(restaurant)) return;
+
+    const distanceMeters = origin && getDistanceMeters(origin, restaurant);
+    if (distanceMeters !== undefined && distanceMeters > radiusMeters) return;
+
+    const result = { restaurant, distanceMeters, matchedDish: textMatches?.dishes[restaurantIndex] };
+    matches.push({ result, restaurantIndex, textScore, sortKey: 0 });
   });
+  return matches;
+}
+
+function createSortKeyGetter(index: CatalogIndex, query: CatalogQuery): (match: Match) => number {
+  const { filter, sort, now, voteCountsById, origin, language = 'en' } = query;
+  const getScore = ({ id }: CatalogRestaurant): number => getLikeScore(voteCountsById[id] ?? NO_VOTES);
+
+  if (sort === 'distance' && origin) return ({ result }) => result.distanceMeters ?? 0;
+  if (sort === 'likes') return ({ result }) => -getScore(result.restaurant);
+  if (sort === 'name') {
+    const nameRanks = getNameRanks(index, language);
+    return ({ restaurantIndex }) => nameRanks[restaurantIndex] ?? 0;
+  }
+
+  // The text score is an integer and the like score is below 1, so each term only breaks ties of the one before.
+  const islandTime = getIslandTime(filter.openAt ? new Date(filter.openAt) : now);
+  return ({ result: { restaurant }, textScore }) =>
+    -(2 * textScore + (isOpenAt(restaurant, islandTime) ? 1 : 0) + getScore(restaurant));
+}
+
+/** Ties go by id, so that the app and every API instance list the same order. */
+export function queryCatalog(index: CatalogIndex, query: CatalogQuery): SearchResult[] {
+  const matches = findMatches(index, query);
+  const getSortKey = createSortKeyGetter(index, query);
+  for (const match of matches) match.sortKey = getSortKey(match);
+
+  return matches
+    .sort((a, b) => a.sortKey - b.sortKey || (a.result.restaurant.id < b.result.restaurant.id ? -1 : 1))
+    .map(match => match.result);
 }
 
 export function countCatalogMatches(index: CatalogIndex, query: CatalogQuery): number {

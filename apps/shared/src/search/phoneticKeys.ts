@@ -1,0 +1,42 @@
+import { EXONYMS, PHONETIC_RULES } from './phoneticRules';
+import { splitWords, type SpelledWord } from './spelling';
+
+/** Beyond this many keys, the remaining letters of a word get only their usual sound. */
+const MAX_KEY_COUNT = 48;
+const REPEATED_LETTER = /([a-z])\1+/g;
+
+/** Group n + 1 is the pattern of rule n. */
+const ANY_RULE = new RegExp(PHONETIC_RULES.map(({ pattern }) => `(${pattern.source})`).join('|'), 'g');
+
+function getSounds(match: RegExpExecArray, isGreek: boolean): string[] {
+  const { sounds = [], latinSounds = [] } = PHONETIC_RULES[match.indexOf(match[0], 1) - 1] ?? {};
+  return isGreek ? sounds : sounds.concat(latinSounds);
+}
+
+/** Returns one key for each way to pronounce the word, the usual one first. Equal keys sound alike. */
+export function getPhoneticKeys({ spelling, isGreek }: SpelledWord): string[] {
+  let keys = [''];
+  let position = 0;
+  for (let match = ANY_RULE.exec(spelling); match; match = ANY_RULE.exec(spelling)) {
+    const plainLetters = spelling.slice(position, match.index);
+    const extendedKeys: string[] = [];
+    for (const sound of getSounds(match, isGreek)) {
+      if (extendedKeys.length + keys.length > MAX_KEY_COUNT) break;
+      for (const key of keys) extendedKeys.push(key + plainLetters + sound);
+    }
+    keys = extendedKeys;
+    position = ANY_RULE.lastIndex;
+  }
+
+  const ending = spelling.slice(position);
+  const wordKeys = keys.map(key => (key + ending).replace(REPEATED_LETTER, '$1'));
+  const greekName = EXONYMS.get(spelling);
+  return greekName ? [greekName, ...wordKeys] : wordKeys;
+}
+
+/** Returns the usual phonetic key of each word, separated by spaces: "Ο Μύλος" and "o milos" give "o milos". */
+export function normalizeSearchText(text: string): string {
+  return splitWords(text)
+    .map(word => getPhoneticKeys(word)[0])
+    .join(' ');
+}

@@ -1,0 +1,45 @@
+import { MAX_QUERY_LENGTH } from '../limits';
+import { splitWords, type SpelledWord } from './spelling';
+import type { MaxTypoCount } from './vocabulary';
+
+const MAX_WORD_COUNT = 12;
+
+/** Articles, prepositions and conjunctions, which people add to a name or leave out of it. */
+const STOP_WORDS = new Set(
+  'the and at in of with o i oi to ta tou tis ton sto sta sti stin kai me'.split(' '),
+);
+/** Words that people add to a name that does not contain them. */
+const VENUE_WORDS = new Set('taverna tavern taverne taberna restaurant estiatorio'.split(' '));
+
+export interface QueryVariant {
+  words: SpelledWord[];
+  maxTypoCount: MaxTypoCount;
+}
+
+export function isStopWord(spelling: string): boolean {
+  return STOP_WORDS.has(spelling);
+}
+
+function omitWords(words: SpelledWord[], spellings: Set<string>): SpelledWord[] {
+  const remainingWords = words.filter(word => !spellings.has(word.spelling));
+  return remainingWords.length > 0 ? remainingWords : words;
+}
+
+/** Lists the readings of a query from the strictest to the loosest. The first that finds anything is used. */
+export function listQueryVariants(text: string): QueryVariant[] {
+  const typedWords = splitWords(text.trim().slice(0, MAX_QUERY_LENGTH));
+  const words = omitWords(typedWords, STOP_WORDS).slice(0, MAX_WORD_COUNT);
+  if (words.length === 0) return [];
+
+  const joinedWord = {
+    spelling: typedWords.map(word => word.spelling).join(''),
+    isGreek: typedWords.every(word => word.isGreek),
+  };
+  const distinctiveWords = omitWords(words, VENUE_WORDS);
+
+  const variants: QueryVariant[] = [{ words, maxTypoCount: 0 }];
+  if (typedWords.length > 1) variants.push({ words: [joinedWord], maxTypoCount: 0 });
+  if (distinctiveWords.length < words.length) variants.push({ words: distinctiveWords, maxTypoCount: 0 });
+  variants.push({ words: distinctiveWords, maxTypoCount: 1 }, { words: distinctiveWords, maxTypoCount: 2 });
+  return variants;
+}

@@ -1,0 +1,107 @@
+import { isStopWord, type QueryVariant } from './queryVariants';
+import { splitCompound, splitWords } from './spelling';
+import {
+  addWord,
+  createVocabulary,
+  findWords,
+  MATCH_QUALITY,
+  type StoredWord,
+  type Vocabulary,
+} from './vocabulary';
+
+interface Entry<T> {
+  value: T;
+  /** The number of words, without stop words, in each text of the entry. */
+  wordCounts: number[];
+}
+
+/** A run of characters between spaces, as it is written in a stored text. */
+interface Token<T> {
+  words: StoredWord<Entry<T>>[];
+  wordCount: number;
+}
+
+export interface TextIndex<T> {
+  vocabulary: Vocabulary<Entry<T>>;
+  /** Most tokens recur in many texts, and are normalised once. */
+  tokensByText: Map<string, Token<T>>;
+}
+
+/** An entry that matches at least one word of the query. */
+export interface EntryMatch<T> extends Entry<T> {
+  /** The `MATCH_QUALITY` of each word of the query, or 0 for a word that the entry lacks. */
+  qualities: number[];
+}
+
+export function createTextIndex<T>(): TextIndex<T> {
+  return { vocabulary: createVocabulary(), tokensByText: new Map() };
+}
+
+function addToken<T>(index: TextIndex<T>, text: string): Token<T> {
+  const words = splitWords(text);
+  const token = {
+    words: words.concat(splitCompound(text)).map(word => addWord(index.vocabulary, word)),
+    wordCount: words.filter(word => !isStopWord(word.spelling)).length,
+  };
+  index.tokensByText.set(text, token);
+  return token;
+}
+
+export function addEntry<T>(index: TextIndex<T>, value: T, texts: (string | undefined)[]): void {
+  const entry: Entry<T> = { value, wordCounts: [] };
+  for (const text of texts) {
+    if (!text) continue;
+    let wordCount = 0;
+    for (const tokenText of text.split(' ')) {
+      const token = index.tokensByText.get(tokenText) ?? addToken(index, tokenText);
+      for (const word of token.words) word.values.push(entry);
+      wordCount += token.wordCount;
+    }
+    entry.wordCounts.push(wordCount);
+  }
+}
+
+/** Returns no entries when any word of the query is in none of them. */
+export function findEntries<T>(index: TextIndex<T>, { words, maxTypoCount }: QueryVariant): EntryMatch<T>[] {
+  const qualitiesByWord: Map<StoredWord<Entry<T>>, number>[] = [];
+  for (const typedWord of words) {
+    const qualities = new Map<StoredWord<Entry<T>>, number>();
+    findWords(index.vocabulary, typedWord, maxTypoCount, (word, quality) => {
+      if (quality > (qualities.get(word) ?? 0)) qualities.set(word, quality);
+    });
+    if (qualities.size === 0) return [];
+    qualitiesByWord.push(qualities);
+  }
+
+  const noQualities = words.map(() => 0);
+  const matches = new Map<Entry<T>, EntryMatch<T>>();
+  qualitiesByWord.forEach((qualities, wordIndex) => {
+    qualities.forEach((quality, word) => {
+      for (const entry of word.values) {
+        let match = matches.get(entry);
+        if (!match) {
+          match = { value: entry.value, wordCounts: entry.wordCounts, qualities: noQualities.slice() };
+          matches.set(entry, match);
+        }
+        if (quality > (match.qualities[wordIndex] ?? 0)) match.qualities[wordIndex] = quality;
+      }
+    });
+  });
+  return [...matches.values()];
+}
+
+export function matchesEveryWord({ qualities }: EntryMatch<unknown>): boolean {
+  return !qualities.includes(0);
+}
+
+/** Whether the query is a whole text of the entry, so that "Mylos" can rank above "Mylos Garden". */
+export function matchesWholeText({ qualities, wordCounts }: EntryMatch<unknown>): boolean {
+  return (
+    wordCounts.includes(qualities.length) &&
+    qualities.every(quality => quality >= MATCH_QUALITY.phonetic || quality === MATCH_QUALITY.typo)
+  );
+}
+
+export function getMatchScore(match: EntryMatch<unknown>): number {
+  return match.qualities.reduce((sum, quality) => sum + quality, matchesWholeText(match) ? 0.5 : 0);
+}
