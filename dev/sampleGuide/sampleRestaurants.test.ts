@@ -1,6 +1,8 @@
 import {
   addDaysToDate,
+  findGlossaryEntry,
   getDistanceMeters,
+  GLOSSARY,
   isOpenAt,
   NEARBY_RADIUS_METERS,
   parseRestaurantInput,
@@ -75,6 +77,12 @@ describe('listSampleRestaurants', () => {
     const closures = published.flatMap(({ content }) => content.closedDateRanges);
 
     expect(closures).toContainEqual({ from: '2027-01-07', to: '2027-01-21' });
+  });
+
+  it('serves every glossary entry except one, which shows the empty state', () => {
+    const servedEntries = new Set(published.flatMap(({ content }) => content.menu.map(findGlossaryEntry)));
+
+    expect(GLOSSARY.filter(entry => !servedEntries.has(entry)).map(entry => entry.id)).toEqual(['koukia']);
   });
 
   it.each([

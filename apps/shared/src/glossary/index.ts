@@ -1,1 +1,2 @@
-export {};
+export { GLOSSARY, GLOSSARY_CATEGORIES, type GlossaryCategory, type GlossaryEntry } from './glossary';
+export { findGlossaryEntry, groupRestaurantsByGlossaryEntry } from './matchMenu';
