@@ -13,6 +13,8 @@ const URL_PARTS = /^(?:(https?):\/\/)?([^/?#:]+)(:\d{1,5})?([/?#]\S*)?$/i;
 const DOMAIN_LABEL = /^(?!-)[a-z\d\u00DF-\u024F\u0390-\u03CE-]{1,63}$/;
 const TOP_LEVEL_DOMAIN = /^(?:[a-z\u0390-\u03CE]{2,}|xn--[a-z\d-]+)$/;
 const UNSAFE_URL_CHARACTERS = /[^\w!#$%&'()*+,./:;=?@[\]~-]+/g;
+const SECOND_URL = /[,;](?:https?:\/\/|www\.)/i;
+const MAX_PORT = 65_535;
 const EMAIL_PARTS = /^([\w%'+-]+(?:\.[\w%'+-]+)*)@([^@]+)$/;
 
 /** Returns one number in E.164 form. A number without a country code is Greek. */
@@ -24,11 +26,10 @@ export function parsePhone(text: string): ValueResult<string> {
   const phoneNumber = SINGLE_PHONE.test(phoneText)
     ? parsePhoneNumberFromString(phoneText, DEFAULT_COUNTRY)
     : undefined;
-  const digitCount = phoneText.replace(/\D/g, '').length;
-  const hasSecondPhone = digitCount >= MIN_DIGIT_COUNT_OF_TWO_PHONES;
-
   if (phoneNumber?.isValid()) return acceptValue(phoneNumber.number);
-  return rejectValue(hasSecondPhone ? 'multiplePhones' : 'invalidPhone');
+
+  const digitCount = phoneText.replace(/\D/g, '').length;
+  return rejectValue(digitCount >= MIN_DIGIT_COUNT_OF_TWO_PHONES ? 'multiplePhones' : 'invalidPhone');
 }
 
 /** Groups the digits of an E.164 number for display. */
@@ -41,7 +42,8 @@ export function parseWebUrl(text: string): ValueResult<string> {
   const urlText = stripInvisibleCharacters(text);
   const [, scheme = 'https', host = '', port = '', path = ''] = URL_PARTS.exec(urlText) ?? [];
   const domain = host.toLowerCase();
-  if (!isDomainName(domain) || hasUnstorableCharacter(path)) return rejectValue('invalidUrl');
+  if (!isDomainName(domain) || Number(port.slice(1)) > MAX_PORT) return rejectValue('invalidUrl');
+  if (SECOND_URL.test(path) || hasUnstorableCharacter(path)) return rejectValue('invalidUrl');
 
   const absolutePath = path.startsWith('/') ? path : `/${path}`;
   const encodedPath = absolutePath.replace(UNSAFE_URL_CHARACTERS, encodeURIComponent);

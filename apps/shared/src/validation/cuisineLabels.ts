@@ -7,14 +7,14 @@ const CUISINE_ALIASES: Record<Cuisine, string> = {
   cretan: 'regional, local, crete, traditional, traditional cretan, κρητικό, τοπική, παραδοσιακή',
   seafood: 'fish, fresh fish, fish tavern, fish taverna, ψάρι, ψάρια, ψαρικά, ψαροταβέρνα',
   grill:
-    'grill house, grilled, barbecue, bbq, steak, steak house, meat, souvlaki, gyros, kebab, σχάρα, ψησταριά, ψητοπωλείο, σουβλάκι, γύρος',
+    'grill house, grilled, barbecue, bbq, steak, steak house, meat, souvlaki, gyros, gyro, kebab, σχάρα, ψησταριά, ψητοπωλείο, σουβλάκι, γύρος',
   meze: 'mezes, mezze, mezedes, tapas, ouzeri, μεζές, μεζεδοπωλείο, ουζερί, ρακάδικο',
   greek: 'traditional greek, taverna, tavern, mediterranean, ελληνικό, ταβέρνα, μεσογειακή, μαγειρευτά',
   modernGreek: 'contemporary greek, creative greek, fine dining, δημιουργική',
   italian: 'pizza, pizzeria, italian pizza, pasta, ιταλικό, πίτσα, πιτσαρία, ζυμαρικά',
   international:
-    'european, french, german, spanish, american, burger, mexican, asian, chinese, japanese, sushi, thai, indian, lebanese, turkish, fusion',
-  cafe: 'coffee, coffee shop, cafeteria, kafenio, kafeneio, breakfast, brunch, καφές, καφενείο, καφετέρια',
+    'european, french, german, spanish, american, burger, mexican, asian, chinese, japanese, sushi, ramen, noodle, noodles, thai, indian, lebanese, turkish, fusion',
+  cafe: 'coffee, coffee shop, cafeteria, kafenio, kafeneio, tea, patisserie, breakfast, brunch, καφές, καφενείο, καφετέρια',
 };
 
 const findCuisine = createLabelLookup(CUISINES, cuisine => [
