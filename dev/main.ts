@@ -4,7 +4,7 @@ import { createPool } from '@kerasma/api/db/pool';
 import { findEditor } from '@kerasma/api/db/repositories/editor.repository';
 import { concurrently } from 'concurrently';
 import { ensureDatabase } from './database';
-import { assertPortIsFree, HOST, PORTS } from './ports';
+import { assertPortIsFree, HOST, PORTS, waitUntilListening } from './ports';
 import { seedSampleGuide } from './sampleGuide/seedSampleGuide';
 import { StartupError } from './StartupError';
 import { TEST_LOGIN } from './testLogin';
@@ -83,7 +83,8 @@ try {
   for (const [serverName, port] of Object.entries(PORTS)) await assertPortIsFree(port, serverName);
   const settings = readSettings();
   const { hasTestLogin } = await prepareDatabase(settings.DATABASE_URL);
-  printSummary(hasTestLogin);
+  // Printed last, so that the servers' start-up output does not scroll it away.
+  void Promise.all(Object.values(PORTS).map(waitUntilListening)).then(() => printSummary(hasTestLogin));
   await runServers(settings);
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : error);
