@@ -1,0 +1,38 @@
+export const common = {
+  appName: 'Kerasma',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  optional: 'Optional',
+  remove: 'Remove',
+  reset: 'Reset',
+  retry: 'Try again',
+  save: 'Save',
+  seeAll: 'See all',
+  undo: 'Undo',
+  offline: 'You’re offline',
+  offlineGuide: 'Showing the guide saved on this phone',
+  firstLaunch: {
+    title: 'Connect once to get the guide',
+    message:
+      'You’re offline. Kerasma needs a moment of signal to download the guide. After that it works anywhere on Crete.',
+  },
+  emptyGuide: {
+    title: 'The guide is on its way',
+    message: 'No restaurants are listed yet. Check back soon.',
+  },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'Your favourites and drafts are safe on this phone.',
+    restart: 'Back to the guide',
+  },
+  tabs: { discover: 'Discover', search: 'Search', favourites: 'Favourites', editor: 'Editor', more: 'More' },
+  tabWithCount: '{{label}}, {{count}} waiting',
+  needsAttention: '{{label}}, needs attention',
+} as const;

@@ -1,0 +1,1 @@
+export const offlineGuide = {} as const;

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../store/hooks';
+import { selectIsEditor } from '../store/session.slice';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+import { TabStack } from './TabStack';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const isEditor = useAppSelector(selectIsEditor);
+
+  return (
+    <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="DiscoverTab">{() => <TabStack firstScreen="Discover" />}</Tab.Screen>
+      <Tab.Screen name="SearchTab">{() => <TabStack firstScreen="Search" />}</Tab.Screen>
+      <Tab.Screen name="FavouritesTab">{() => <TabStack firstScreen="Favourites" />}</Tab.Screen>
+      {isEditor && <Tab.Screen name="EditorTab">{() => <TabStack firstScreen="Editor" />}</Tab.Screen>}
+      <Tab.Screen name="MoreTab">{() => <TabStack firstScreen="More" />}</Tab.Screen>
+    </Tab.Navigator>
+  );
+}

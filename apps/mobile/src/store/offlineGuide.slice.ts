@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const offlineGuideSlice = createSlice({ name: 'offlineGuide', initialState: {}, reducers: {} });

@@ -1,0 +1,5 @@
+import type { StartAppListening } from './store';
+
+export function addOfflinePhotoListeners(startListening: StartAppListening): void {
+  void startListening;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const randomPickSlice = createSlice({ name: 'randomPick', initialState: {}, reducers: {} });

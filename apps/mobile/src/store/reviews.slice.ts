@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reviewsSlice = createSlice({ name: 'reviews', initialState: {}, reducers: {} });

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const suggestionDraftsSlice = createSlice({
+  name: 'suggestionDrafts',
+  initialState: {},
+  reducers: {},
+});
