@@ -1,0 +1,19 @@
+// Hermes lacks crypto.getRandomValues, which uuid needs, and Intl.PluralRules, which i18next needs.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import appJson from './app.json';
+import { App } from './src/App';
+import { getApiBaseUrl } from './src/device/native/buildSettings';
+import { createNativeDeviceServices } from './src/device/native/createNativeDeviceServices';
+
+const apiBaseUrl = getApiBaseUrl();
+const deviceServices = createNativeDeviceServices(apiBaseUrl);
+
+function Root() {
+  return createElement(App, { deviceServices, apiBaseUrl });
+}
+
+AppRegistry.registerComponent(appJson.name, () => Root);

@@ -1,0 +1,15 @@
+import { trigger } from 'react-native-haptic-feedback';
+import { haptics } from './haptics';
+
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+
+it.each([
+  ['selection', 'selection'],
+  ['impact', 'impactMedium'],
+  ['success', 'notificationSuccess'],
+  ['error', 'notificationError'],
+] as const)('plays %s as %s', (feedback, expectedType) => {
+  haptics.trigger(feedback);
+
+  expect(trigger).toHaveBeenLastCalledWith(expectedType);
+});

@@ -1,0 +1,10 @@
+import BootSplash from 'react-native-bootsplash';
+import { getLocales } from 'react-native-localize';
+import appJson from '../../../app.json';
+import type { SystemService } from '../DeviceServices';
+
+export const system: SystemService = {
+  appVersion: appJson.version,
+  getPreferredLanguages: () => getLocales().map(locale => locale.languageCode),
+  hideLaunchScreen: () => BootSplash.hide({ fade: true }),
+};
