@@ -3,7 +3,8 @@ import { acceptValue, rejectValue, type ValueResult } from './results';
 // PostgreSQL rejects NUL and lone surrogates; XML, and therefore .xlsx, rejects U+FFFE and U+FFFF.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF\uFFFE\uFFFF]/u;
 const LINE_BREAK = /\r\n?|[\v\f\u2028\u2029]/g;
-const CONTROL_CHARACTER = /[^\n\u0020-\u007E\u00A0-\uFFFF]/g;
+// Control characters, non-characters and U+FFFD, none of which an .xlsx export keeps.
+const UNPRINTABLE_CHARACTER = /[^\n\u0020-\u007E\u00A0-\uFDCF\uFDF0-\uFFFC]/g;
 const INVISIBLE_CHARACTER = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 
 /** Counts Unicode code points after trimming. */
@@ -23,7 +24,7 @@ export function hasUnstorableCharacter(text: string): boolean {
 export function parseMultilineText(text: string, maxLength: number, minLength = 1): ValueResult<string> {
   if (hasUnstorableCharacter(text)) return rejectValue('invalid');
 
-  const value = text.replace(LINE_BREAK, '\n').replace(CONTROL_CHARACTER, ' ').trim();
+  const value = text.replace(LINE_BREAK, '\n').replace(UNPRINTABLE_CHARACTER, ' ').trim();
   if (stripInvisibleCharacters(value) === '') return rejectValue('required');
 
   const characterCount = countCharacters(value);

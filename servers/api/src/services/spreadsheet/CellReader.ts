@@ -6,8 +6,9 @@ const MAX_REPORTED_VALUE_LENGTH = 200;
 const MAX_LIST_LENGTH = 50;
 
 const PLACEHOLDER = /^(?:[-–—?]|-{2,3}|#?n\/a|null)$/i;
-// A formula error, or text whose letters were lost in a save with another encoding.
-const DESTROYED_TEXT = /^#(?:NAME\?|REF!|VALUE!|DIV\/0!|NUM!|ERROR!|#+)$|^(?=.*\?\?)\P{L}+$/u;
+const FORMULA_ERROR = /^#(?:NAME\?|REF!|VALUE!|DIV\/0!|NUM!|ERROR!|#+)$/;
+// Greek text after an earlier save in another encoding: `?????`, U+FFFD, or `Î§Î±Î½`.
+const MISENCODED_TEXT = /^(?=.*\?\?)\P{L}+$|\uFFFD|(?:[ÎΞ][¡-¿]){2}/u;
 const SCIENTIFIC_NOTATION = /^-?\d[.,]?\d*E\+\d+$/i;
 const DATE = /^(?:\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}\b.*|\d{1,2}[-/ ]\p{L}{3,4}|\p{L}{3,4}[-/ ]\d{1,2})$/u;
 
@@ -21,7 +22,7 @@ export class CellReader {
   readText(column: Column): string | undefined {
     const text = this.cells[column];
     if (!text || PLACEHOLDER.test(text)) return undefined;
-    if (!DESTROYED_TEXT.test(text)) return text;
+    if (!FORMULA_ERROR.test(text) && !MISENCODED_TEXT.test(text)) return text;
     this.addIssue(column, 'autoConverted', text);
     return undefined;
   }
