@@ -7,7 +7,7 @@ import {
 } from '@kerasma/shared';
 import { createDraft } from './editorRestaurant.routes';
 import { HttpError, NO_CONTENT, requireById, respondWithList, type RouteHandler } from './http';
-import { toReview, toSuggestion } from './queries';
+import { countActiveFlags, toReview, toSuggestion } from './queries';
 import { getTimestamp, sortNewestFirst } from './state';
 
 function buildDraftInput({ name, town, cuisine = '', contact = '' }: Suggestion): RestaurantInput {
@@ -21,15 +21,28 @@ function buildDraftInput({ name, town, cuisine = '', contact = '' }: Suggestion)
   };
 }
 
+function sortOldestFirst<Item extends { createdAt: string }>(items: Item[]): Item[] {
+  return sortNewestFirst(items, item => item.createdAt).reverse();
+}
+
 export const EDITOR_QUEUE_ROUTES = {
   'GET /editor/suggestions': ({ state }) =>
-    respondWithList(state.suggestions.filter(suggestion => suggestion.status === 'new').map(toSuggestion)),
+    respondWithList(
+      sortOldestFirst(state.suggestions)
+        .filter(suggestion => suggestion.status === 'new')
+        .map(toSuggestion),
+    ),
 
   'POST /editor/suggestions/:id/accept': ({ state, id }) => {
     const suggestion = requireById(state.suggestions, id);
-    if (suggestion.status !== 'new') throw new HttpError('conflict');
-    const restaurantId = suggestion.restaurantId ?? createDraft(state, buildDraftInput(suggestion)).id;
-    suggestion.status = 'accepted';
+    if (suggestion.status === 'new') {
+      suggestion.acceptedRestaurantId =
+        suggestion.restaurantId ?? createDraft(state, buildDraftInput(suggestion)).id;
+      suggestion.status = 'accepted';
+    }
+    const restaurantId = suggestion.acceptedRestaurantId;
+    if (!state.restaurants.some(restaurant => restaurant.id === restaurantId))
+      throw new HttpError('conflict');
     return { status: 200, body: { suggestion: toSuggestion(suggestion), restaurantId } };
   },
 
@@ -41,22 +54,20 @@ export const EDITOR_QUEUE_ROUTES = {
   },
 
   'GET /editor/reviews': ({ state }) => {
-    const items = state.reviews
+    const items = sortOldestFirst(state.reviews)
       .filter(review => review.status === 'flagged')
       .map(review => ({
         ...toReview(review),
         restaurantName: requireById(state.restaurants, review.restaurantId).name,
-        flagCount: review.flaggerIds.length,
+        flagCount: countActiveFlags(review),
       }));
     return respondWithList(items);
   },
 
   'POST /editor/reviews/:id/restore': ({ state, id }) => {
-    Object.assign(requireById(state.reviews, id), {
-      status: 'visible',
-      flagReason: undefined,
-      flaggerIds: [],
-    });
+    const review = requireById(state.reviews, id);
+    Object.assign(review, { status: 'visible', flagReason: undefined });
+    for (const flag of review.flags) flag.isDismissed = true;
     return NO_CONTENT;
   },
 

@@ -12,10 +12,18 @@ export function listVisibleReviews(state: FakeServerState, restaurantId: string)
   return sortNewestFirst(reviews, review => review.createdAt);
 }
 
-export function toReview({ flaggerIds, ...review }: StoredReview, viewerAuthorId?: string): Review {
+export function countActiveFlags(review: StoredReview): number {
+  return review.flags.filter(flag => !flag.isDismissed).length;
+}
+
+export function toReview({ flags, ...review }: StoredReview, viewerAuthorId?: string): Review {
   return { ...review, isOwn: review.authorId === viewerAuthorId };
 }
 
-export function toSuggestion({ authorId, ...suggestion }: StoredSuggestion): Suggestion {
+export function toSuggestion({
+  authorId,
+  acceptedRestaurantId,
+  ...suggestion
+}: StoredSuggestion): Suggestion {
   return suggestion;
 }

@@ -9,8 +9,8 @@ import {
   type RouteContext,
   type RouteHandler,
 } from './http';
-import { listPublishedRestaurants, listVisibleReviews, toReview } from './queries';
-import { getTimestamp, type StoredReview } from './state';
+import { countActiveFlags, listPublishedRestaurants, listVisibleReviews, toReview } from './queries';
+import { deleteReviews, getTimestamp, type StoredReview } from './state';
 
 const PAGE_SIZE = 20;
 // The real API also holds bare domains and obscenity.
@@ -39,11 +39,13 @@ function requireOwnReview(context: RouteContext): StoredReview {
 export const REVIEW_ROUTES = {
   'GET /restaurants/:id/reviews': ({ state, id, query, authorId }) => {
     requireById(listPublishedRestaurants(state), id);
-    const reviews = listVisibleReviews(state, id);
-    const startIndex = reviews.findIndex(review => review.id === query.get('cursor')) + 1;
-    const endIndex = startIndex + Number(query.get('limit') ?? PAGE_SIZE);
-    const items = reviews.slice(startIndex, endIndex).map(review => toReview(review, authorId));
-    return { status: 200, body: { items, nextCursor: endIndex < reviews.length ? items.at(-1)?.id : null } };
+    // The cursor lists the ids of the remaining reviews, so that later posts and deletes shift no page.
+    const cursor = query.get('cursor');
+    const reviews = listVisibleReviews(state, id).filter(review => !cursor || cursor.includes(review.id));
+    const limit = Number(query.get('limit') ?? PAGE_SIZE);
+    const items = reviews.slice(0, limit).map(review => toReview(review, authorId));
+    const remainingIds = reviews.slice(limit).map(review => review.id);
+    return { status: 200, body: { items, nextCursor: remainingIds.join() || null } };
   },
 
   'POST /restaurants/:id/reviews': context => {
@@ -51,16 +53,19 @@ export const REVIEW_ROUTES = {
     const authorId = requireUnblockedAuthorId(context);
     const input = requireValid(parseReviewInput(context.body as ReviewInput));
     requireById(listPublishedRestaurants(state), id);
-    if (state.reviews.some(review => review.restaurantId === id && review.authorId === authorId)) {
-      throw new HttpError('reviewExists');
-    }
+    const isOwn = (review: StoredReview) => review.restaurantId === id && review.authorId === authorId;
+    const tombstone = state.reviewTombstones.find(isOwn);
+    if (state.reviews.some(isOwn) || tombstone?.status === 'removed') throw new HttpError('reviewExists');
+
+    state.reviewTombstones = state.reviewTombstones.filter(review => review !== tombstone);
     const review: StoredReview = {
       ...input,
       id: createUuid(),
       restaurantId: id,
       authorId,
-      status: 'visible',
-      flaggerIds: [],
+      status: tombstone?.status ?? 'visible',
+      flagReason: tombstone?.flagReason,
+      flags: [],
       createdAt: getTimestamp(),
     };
     holdIfLinked(review);
@@ -72,14 +77,14 @@ export const REVIEW_ROUTES = {
     const authorId = requireUnblockedAuthorId(context);
     const review = requireOwnReview(context);
     const input = requireValid(parseReviewInput({ ...review, ...(context.body as Partial<ReviewInput>) }));
+    const isTextChanged = input.text !== review.text;
     Object.assign(review, input, { editedAt: getTimestamp() });
-    holdIfLinked(review);
+    if (isTextChanged) holdIfLinked(review);
     return { status: 200, body: toReview(review, authorId) };
   },
 
   'DELETE /reviews/:id': context => {
-    const ownReview = requireOwnReview(context);
-    context.state.reviews = context.state.reviews.filter(review => review !== ownReview);
+    deleteReviews(context.state, [requireOwnReview(context)]);
     return NO_CONTENT;
   },
 
@@ -87,9 +92,12 @@ export const REVIEW_ROUTES = {
     const authorId = requireAuthorId(context);
     const review = requireById(context.state.reviews, context.id);
     if (review.authorId === authorId) throw new HttpError('forbidden');
-    if (review.status !== 'visible' || review.flaggerIds.includes(authorId)) return NO_CONTENT;
-    review.flaggerIds.push(authorId);
-    if (review.flaggerIds.length >= FLAG_COUNT_TO_HIDE_REVIEW) review.status = 'flagged';
+    if (review.flags.some(flag => flag.authorId === authorId)) return NO_CONTENT;
+
+    review.flags.push({ authorId, isDismissed: false });
+    if (review.status === 'visible' && countActiveFlags(review) >= FLAG_COUNT_TO_HIDE_REVIEW) {
+      review.status = 'flagged';
+    }
     return NO_CONTENT;
   },
 } satisfies Record<string, RouteHandler>;

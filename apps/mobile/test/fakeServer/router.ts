@@ -40,7 +40,8 @@ export function handleRequest(state: FakeServerState, request: FakeRequest): Rou
   const requiresSession = route.includes(' /editor/') && route !== 'POST /editor/sessions';
   try {
     if (requiresSession && !state.editorTokens.has(editorToken ?? '')) throw new HttpError('unauthorized');
-    const authorId = deviceId && isUuid(deviceId) ? getAuthorId(state, deviceId) : undefined;
+    if (deviceId !== undefined && !isUuid(deviceId)) throw new HttpError('badRequest');
+    const authorId = deviceId && getAuthorId(state, deviceId);
     return ROUTES[route]({ ...request, state, authorId });
   } catch (error) {
     if (error instanceof HttpError) return error.response;

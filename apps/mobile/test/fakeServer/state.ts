@@ -17,17 +17,22 @@ export const FAKE_PHOTO_BYTES = 100_000;
 const OWN_AUTHOR_ID = 'own-author';
 
 export interface StoredReview extends Omit<Review, 'isOwn'> {
-  flaggerIds: string[];
+  flags: { authorId: string; isDismissed: boolean }[];
 }
 
 export interface StoredSuggestion extends Suggestion {
   authorId: string;
+  acceptedRestaurantId?: string;
 }
 
 export interface FakeServerState {
   restaurants: EditorRestaurant[];
   reviews: StoredReview[];
+  /** Reviews that were hidden when their authors deleted them. */
+  reviewTombstones: StoredReview[];
   suggestions: StoredSuggestion[];
+  /** Suggestions that their authors deleted. They still count towards the daily limit. */
+  suggestionTombstones: StoredSuggestion[];
   votes: { restaurantId: string; authorId: string; value: VoteValue }[];
   blockedAuthors: BlockedAuthor[];
   /** Maps a device id to its author id. */
@@ -68,8 +73,10 @@ export function createState(fixtures: FakeServerFixtures): FakeServerState {
     reviews: reviews.map(({ isOwn, flagCount, ...review }) => ({
       ...review,
       authorId: isOwn ? OWN_AUTHOR_ID : review.authorId,
-      flaggerIds: Array.from({ length: flagCount ?? 0 }, () => createUuid()),
+      flags: Array.from({ length: flagCount ?? 0 }, () => ({ authorId: createUuid(), isDismissed: false })),
     })),
+    reviewTombstones: [],
+    suggestionTombstones: [],
     suggestions: suggestions.map(suggestion => ({ ...suggestion, authorId: OWN_AUTHOR_ID })),
     votes: Object.entries(ownVotes).map(([restaurantId, value]) => ({
       restaurantId,
@@ -104,6 +111,11 @@ export function createEditorToken(state: FakeServerState): string {
 export function reviseRestaurant(restaurant: EditorRestaurant, changes: Partial<EditorRestaurant>): void {
   const updatedAt = new Date(Math.max(Date.now(), Date.parse(restaurant.updatedAt) + 1)).toISOString();
   Object.assign(restaurant, changes, { updatedAt, rowVersion: restaurant.rowVersion + 1 });
+}
+
+export function deleteReviews(state: FakeServerState, reviews: StoredReview[]): void {
+  state.reviews = state.reviews.filter(review => !reviews.includes(review));
+  state.reviewTombstones.push(...reviews.filter(review => review.status !== 'visible'));
 }
 
 /** Of two records with equal timestamps, the one stored later is first. */

@@ -16,12 +16,12 @@ import {
 import { listPublishedRestaurants, toSuggestion } from './queries';
 import { getTimestamp, sortNewestFirst, type FakeServerState, type StoredSuggestion } from './state';
 
-function listOwnSuggestions(state: FakeServerState, authorId: string): StoredSuggestion[] {
-  return state.suggestions.filter(suggestion => suggestion.authorId === authorId);
-}
-
-function isCreatedToday({ createdAt }: StoredSuggestion): boolean {
-  return getIslandTime(new Date(createdAt)).date === getIslandTime(new Date()).date;
+function countSentToday(state: FakeServerState, authorId: string): number {
+  const today = getIslandTime(new Date()).date;
+  return [...state.suggestions, ...state.suggestionTombstones].filter(
+    suggestion =>
+      suggestion.authorId === authorId && getIslandTime(new Date(suggestion.createdAt)).date === today,
+  ).length;
 }
 
 export const SUGGESTION_ROUTES = {
@@ -35,7 +35,7 @@ export const SUGGESTION_ROUTES = {
     if (stored) return { status: 200, body: toSuggestion(stored) };
 
     if (input.restaurantId) requireById(listPublishedRestaurants(state), input.restaurantId);
-    if (listOwnSuggestions(state, authorId).filter(isCreatedToday).length >= MAX_SUGGESTIONS_PER_DAY) {
+    if (countSentToday(state, authorId) >= MAX_SUGGESTIONS_PER_DAY) {
       throw new HttpError('suggestionLimitReached');
     }
     const suggestion: StoredSuggestion = {
@@ -50,7 +50,8 @@ export const SUGGESTION_ROUTES = {
   },
 
   'GET /suggestions/mine': context => {
-    const suggestions = listOwnSuggestions(context.state, requireAuthorId(context));
+    const authorId = requireAuthorId(context);
+    const suggestions = context.state.suggestions.filter(suggestion => suggestion.authorId === authorId);
     return respondWithList(
       sortNewestFirst(suggestions, suggestion => suggestion.createdAt).map(toSuggestion),
     );

@@ -1,7 +1,7 @@
 import type { VoteValue } from '@kerasma/shared';
 import { NO_CONTENT, requireAuthorId, requireById, type RouteHandler } from './http';
 import { listPublishedRestaurants } from './queries';
-import type { FakeServerState } from './state';
+import { deleteReviews, type FakeServerState } from './state';
 
 function setVote(state: FakeServerState, restaurantId: string, authorId: string, value: VoteValue): void {
   const restaurant = requireById(state.restaurants, restaurantId);
@@ -28,12 +28,14 @@ export const VOTE_ROUTES = {
   'DELETE /devices/me': context => {
     const { state } = context;
     const authorId = requireAuthorId(context);
-    for (const vote of state.votes.filter(candidate => candidate.authorId === authorId)) {
-      setVote(state, vote.restaurantId, authorId, 'none');
-    }
-    state.reviews = state.reviews.filter(review => review.authorId !== authorId);
-    state.suggestions = state.suggestions.filter(suggestion => suggestion.authorId !== authorId);
-    for (const review of state.reviews) review.flaggerIds = review.flaggerIds.filter(id => id !== authorId);
+    const isOwn = (record: { authorId: string }) => record.authorId === authorId;
+
+    for (const vote of state.votes.filter(isOwn)) setVote(state, vote.restaurantId, authorId, 'none');
+    deleteReviews(state, state.reviews.filter(isOwn));
+    state.suggestionTombstones.push(...state.suggestions.filter(isOwn));
+    state.suggestions = state.suggestions.filter(suggestion => !isOwn(suggestion));
+    for (const review of state.reviews) review.flags = review.flags.filter(flag => !isOwn(flag));
+    for (const blocked of state.blockedAuthors.filter(isOwn)) delete blocked.authorName;
     return NO_CONTENT;
   },
 } satisfies Record<string, RouteHandler>;
