@@ -17,5 +17,6 @@ export async function renderPage(page: ReactElement): Promise<void> {
   const container = document.getElementById('root');
   if (!container) throw new Error('The page has no element with id "root"');
   await Promise.all(Object.entries(FONT_URLS).map(loadFont));
-  createRoot(container).render(page);
+  // Reporting an error that a boundary caught makes it fail a browser test.
+  createRoot(container, { onCaughtError: error => reportError(error) }).render(page);
 }

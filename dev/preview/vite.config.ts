@@ -19,8 +19,13 @@ const PREBUNDLED_IMPORTS = [
   '@reduxjs/toolkit/query',
   '@reduxjs/toolkit/query/react',
   '@shopify/flash-list',
+  'axios',
+  'date-fns-tz/fromZonedTime',
+  'i18next',
+  'libphonenumber-js/min',
   'react-error-boundary',
   'react-hook-form',
+  'react-i18next',
   'react-native-gesture-handler',
   'react-native-gesture-handler/ReanimatedSwipeable',
   'react-native-keyboard-controller',
@@ -28,6 +33,7 @@ const PREBUNDLED_IMPORTS = [
   'react-native-reanimated',
   'react-native-svg',
   'react-native-worklets',
+  'react-redux',
   'redux-persist',
   'uuid',
 ];
@@ -51,7 +57,8 @@ function compileWorklets(): Plugin {
           babelrc: false,
           configFile: false,
           sourceMaps: true,
-          parserOpts: { plugins: ['jsx'] },
+          // The dependency scan passes sources with their types still in place.
+          parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
           plugins: [['react-native-worklets/plugin', { disableSourceMaps: true, omitNativeOnlyData: true }]],
         });
         return result?.code ? { code: result.code, map: result.map } : null;

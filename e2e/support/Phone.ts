@@ -6,11 +6,12 @@ import {
   type SimulatedPosition,
   type SimulatorSettings,
 } from '../../dev/preview/simulator';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** A Friday evening in high season. */
 export const DEFAULT_TIME = '2027-07-09T20:30:00+03:00';
 
+const LAUNCH_POLL_INTERVAL_MS = 100;
 const LAUNCH_TIMEOUT_MS = 60_000;
 
 export interface LaunchOptions {
@@ -48,6 +49,11 @@ export class Phone {
     const proxyUrl = new URL('/api', environment.previewUrl).href;
 
     page.on('pageerror', error => phone.pageErrors.push(error.stack ?? error.message));
+    page.on('response', response => {
+      if (response.request().resourceType() === 'script' && response.status() >= 400) {
+        phone.pageErrors.push(`Module ${response.url()} failed with status ${response.status()}`);
+      }
+    });
     await context.route(`${proxyUrl}/**`, route =>
       phone.isOffline
         ? route.abort('internetdisconnected')
@@ -70,7 +76,15 @@ export class Phone {
   /** A cold start that keeps the phone's storage, clock and settings. */
   async restart(path = '/app'): Promise<void> {
     await this.page.goto(new URL(path, this.environment.previewUrl).href);
-    await this.page.locator('body[data-launched]').waitFor({ state: 'attached', timeout: LAUNCH_TIMEOUT_MS });
+    const launchedBody = this.page.locator('body[data-launched]');
+    await expect
+      .poll(async () => this.pageErrors.length + (await launchedBody.count()), {
+        message: 'The app launches or reports an error',
+        intervals: [LAUNCH_POLL_INTERVAL_MS],
+        timeout: LAUNCH_TIMEOUT_MS,
+      })
+      .toBeGreaterThan(0);
+    expect(this.pageErrors, 'Page errors at launch').toEqual([]);
   }
 
   async shake(): Promise<void> {

@@ -12,7 +12,8 @@ export async function startPreview(): Promise<{ url: string; stop: () => Promise
     configFile: CONFIG_FILE,
     logLevel: 'warn',
     build: { outDir, emptyOutDir: true, minify: false },
-    preview: { port: 0 },
+    // Each test routes its API requests itself, so none may reach the development API.
+    preview: { port: 0, proxy: {} },
   };
   await build(config);
   const server = await preview(config);

@@ -35,7 +35,7 @@ textarea {
   width: 76px;
   height: 24px;
   pointer-events: none;
-  backdrop-filter: blur(3px) grayscale(1) brightness(0.6) invert(1) contrast(100);
+  backdrop-filter: grayscale(1) brightness(0.6) invert(1) contrast(100);
 }
 
 .clock {
