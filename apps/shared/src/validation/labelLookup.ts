@@ -4,7 +4,7 @@ export function normalizeLabel(label: string): string {
     .normalize('NFD')
     .toLowerCase()
     .replace(/ς/g, 'σ')
-    .replace(/[^a-z\dα-ω]/g, '');
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** Returns a function that finds the value of a label, whatever its case, accents and punctuation. */

@@ -3,11 +3,12 @@ import { parseArgs } from 'node:util';
 import { assertFileSize } from '../services/spreadsheet/fileLimits';
 import { formatReport } from '../services/spreadsheet/formatReport';
 import { importRestaurants } from '../services/spreadsheet/spreadsheet.service';
-import { reportFailure, resolveUserPath, withMigratedDatabase } from './spreadsheetCommand';
+import { runCommand } from './runCommand';
+import { resolveUserPath } from './userPath';
 
 const USAGE = 'Usage: npm run restaurants:import -- FILE [--dry-run]';
 
-async function runImport(): Promise<void> {
+await runCommand(async pool => {
   const { values, positionals } = parseArgs({
     options: { 'dry-run': { type: 'boolean' } },
     allowPositionals: true,
@@ -19,9 +20,6 @@ async function runImport(): Promise<void> {
 
   const filePath = resolveUserPath(fileArgument);
   assertFileSize((await stat(filePath)).size);
-  const file = await readFile(filePath);
-  const report = await withMigratedDatabase(pool => importRestaurants(pool, file, { dryRun }));
+  const report = await importRestaurants(pool, await readFile(filePath), { dryRun });
   console.log(formatReport(report));
-}
-
-await runImport().catch(reportFailure);
+});

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type RestaurantContent, type RestaurantStatus } from '@kerasma/shared';
+import { normalizeLabel, type RestaurantContent, type RestaurantStatus } from '@kerasma/shared';
 
 // About 10 m, which covers coordinates that were rounded to four decimals.
 const SAME_POSITION_DEGREES = 0.0001;
@@ -59,7 +59,7 @@ export class RestaurantMatcher {
 
 function getTextKey(text = ''): string {
   // A name that consists of symbols normalises to nothing.
-  return normalizeSearchText(text) || text;
+  return normalizeLabel(text) || text;
 }
 
 function isSamePosition(content: RestaurantContent, { lat, lng }: Partial<RestaurantContent>): boolean {

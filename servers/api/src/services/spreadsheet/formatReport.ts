@@ -37,7 +37,7 @@ export function formatReport(report: ImportReport): string {
     .flatMap(formatReportRow);
   if (ignoredColumns.length > 0) lines.push(`Ignored columns: ${ignoredColumns.map(quoteText).join(', ')}`);
   if (ignoredSheets.length > 0) lines.push(`Ignored sheets: ${ignoredSheets.map(quoteText).join(', ')}`);
-  lines.push(`${report.rows.length} rows: ${counts}`);
+  lines.push(`Total ${report.rows.length}: ${counts}`);
   if (report.dryRun) lines.push('Dry run: nothing was stored');
   return lines.join('\n');
 }

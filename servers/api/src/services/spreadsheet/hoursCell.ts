@@ -1,7 +1,8 @@
-import { createLabelLookup, parseTime, type OpeningSpan } from '@kerasma/shared';
+import { createLabelLookup, parseTime, RESTAURANT_MAX_COUNTS, type OpeningSpan } from '@kerasma/shared';
 import { splitList, splitRange } from './cellSyntax';
 
 export const CLOSED_LABEL = 'closed';
+const MAX_SPANS_PER_DAY = RESTAURANT_MAX_COUNTS.hours / 7;
 
 const isClosedLabel = createLabelLookup([true], () => [CLOSED_LABEL, 'κλειστά', 'κλειστό']);
 const isAllDayLabel = createLabelLookup([true], () => [
@@ -17,19 +18,20 @@ const isAllDayLabel = createLabelLookup([true], () => [
  * because the remaining spans would show the restaurant as closed while it is open.
  */
 export function parseHoursCell(text: string, weekday: number): OpeningSpan[] | undefined {
-  if (isClosedLabel(text)) return [];
-  if (isAllDayLabel(text)) return [{ weekday, opens: '00:00', closes: '00:00' }];
+  const spanTexts = [...new Set(splitList(text))];
+  if (spanTexts.length === 0 || spanTexts.length > MAX_SPANS_PER_DAY) return undefined;
 
-  const spans = splitList(text).map(spanText => parseSpan(spanText, weekday));
-  return spans.length > 0 && spans.every(span => span !== undefined) ? spans : undefined;
+  const spans = spanTexts.map(spanText => parseSpan(spanText, weekday));
+  if (spans.every(span => span !== undefined)) return spans;
+  if (isAllDayLabel(text)) return [{ weekday, opens: '00:00', closes: '00:00' }];
+  return isClosedLabel(text) ? [] : undefined;
 }
 
 export function formatHoursCell(hours: OpeningSpan[], weekday: number): string {
-  return hours
+  const spanTexts = hours
     .filter(span => span.weekday === weekday)
-    .map(span => `${span.opens}-${span.closes}`)
-    .sort()
-    .join(', ');
+    .map(span => `${span.opens}-${span.closes}`);
+  return [...new Set(spanTexts)].sort().join(', ');
 }
 
 function parseSpan(text: string, weekday: number): OpeningSpan | undefined {

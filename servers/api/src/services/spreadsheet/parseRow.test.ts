@@ -60,6 +60,7 @@ describe('parseRow', () => {
     [{ season: '2027-03-11' }, 'season', 'autoConverted'],
     [{ season: '11-Mar' }, 'season', 'autoConverted'],
     [{ monday: '12:00' }, 'monday', 'invalidTime'],
+    [{ monday: '1-2, 3-4, 5-6, 7-8, 9-10, 11-12, 13-14' }, 'monday', 'invalidTime'],
     [{ monday: 'Dec-16' }, 'monday', 'autoConverted'],
     [{ phone: '3,02821E+11' }, 'phone', 'autoConverted'],
     [{ phone: '28210 12345; 694 123 4567' }, 'phone', 'multiplePhones'],

@@ -47,6 +47,10 @@ describe('planImport matching', () => {
     expect(await listActions(`name,area,latitude,longitude\n${line}`, [buildMylos()])).toEqual([action]);
   });
 
+  it('keeps names that only sound alike apart', async () => {
+    expect(await listActions('name,area\nMilos,Vamos', [buildMylos()])).toEqual(['create']);
+  });
+
   it('gives a position to the draft of the same name and area', async () => {
     const draft = buildMylos({ status: 'draft', lat: undefined, lng: undefined });
 

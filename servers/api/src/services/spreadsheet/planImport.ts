@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import {
   parseRestaurantInput,
+  RESTAURANT_MAX_COUNTS,
   type EditorRestaurant,
   type ImportIssue,
   type ImportRow,
   type RestaurantContent,
-  type RestaurantInput,
 } from '@kerasma/shared';
+import { getParsedValue } from '../../apiError';
 import { truncateValue } from './CellReader';
 import { COLUMNS, type Column } from './columns';
 import { formatRow } from './formatRow';
@@ -14,11 +15,13 @@ import { mapInBatches } from './mapInBatches';
 import type { ParsedRow } from './parseRow';
 import { RestaurantMatcher, type ImportTarget } from './RestaurantMatcher';
 
-interface PlannedRow {
+export interface PlannedRow {
   report: ImportRow;
   /** The restaurant to store. Absent for an unchanged or a skipped row. */
   change?: ImportTarget;
 }
+
+const DRAFT_DEFAULTS = getParsedValue(parseRestaurantInput({ name: 'Unnamed' }));
 
 /** Decides what each row does. Returns one entry per row, in the order of the file. */
 export async function planImport(
@@ -65,10 +68,7 @@ function planRowByName(row: ParsedRow, matcher: RestaurantMatcher): PlannedRow {
 }
 
 function planCreation(row: ParsedRow, matcher: RestaurantMatcher): PlannedRow {
-  const result = parseRestaurantInput(mergeRow({ name: '' }, row));
-  if (!result.ok) return skipRow(row, convertToIssues(result.fieldErrors));
-
-  const content = result.value;
+  const content = mergeRow(DRAFT_DEFAULTS, row);
   const target: ImportTarget = { id: randomUUID(), status: 'draft', content, rowNumber: row.rowNumber };
   matcher.addTarget(target);
   return { report: buildReport(row, content.name, 'create'), change: target };
@@ -83,10 +83,9 @@ function planUpdate(row: ParsedRow, target: ImportTarget, matcher: RestaurantMat
     return skipRow(row, [{ code: 'unpublishable' }]);
   }
 
-  const result = parseRestaurantInput(mergeRow(target.content, row));
-  if (!result.ok) return skipRow(row, convertToIssues(result.fieldErrors));
+  const content = mergeRow(target.content, row);
+  if (content.hours.length > RESTAURANT_MAX_COUNTS.hours) return skipRow(row, [{ code: 'tooMany' }]);
 
-  const content = result.value;
   const changedColumns = listChangedColumns(target.content, content);
   target.rowNumber = row.rowNumber;
   if (changedColumns.length === 0) return { report: buildReport(row, content.name, 'unchanged') };
@@ -98,9 +97,10 @@ function planUpdate(row: ParsedRow, target: ImportTarget, matcher: RestaurantMat
   };
 }
 
-function mergeRow(base: RestaurantInput, { fields, hoursByWeekday }: ParsedRow): RestaurantInput {
-  const keptHours = (base.hours ?? []).filter(span => !hoursByWeekday.has(span.weekday));
-  return { ...base, ...fields, hours: [...keptHours, ...[...hoursByWeekday.values()].flat()] };
+function mergeRow(base: RestaurantContent, { fields, hoursByWeekday }: ParsedRow): RestaurantContent {
+  const hours = base.hours.filter(span => !hoursByWeekday.has(span.weekday));
+  for (const spans of hoursByWeekday.values()) hours.push(...spans);
+  return { ...base, ...fields, hours };
 }
 
 function listChangedColumns(before: RestaurantContent, after: RestaurantContent): Column[] {
@@ -111,10 +111,6 @@ function listChangedColumns(before: RestaurantContent, after: RestaurantContent)
 
 function hasIssue(row: ParsedRow, code: ImportIssue['code']): boolean {
   return row.issues.some(issue => issue.code === code);
-}
-
-function convertToIssues(fieldErrors: Record<string, ImportIssue['code']>): ImportIssue[] {
-  return Object.entries(fieldErrors).map(([column, code]) => ({ column, code }));
 }
 
 function skipRow(row: ParsedRow, reasons: ImportIssue[]): PlannedRow {

@@ -1,4 +1,4 @@
-import type { ImportReport, ImportRow } from '@kerasma/shared';
+import type { ImportReport, ImportRow, RestaurantContent, RestaurantStatus } from '@kerasma/shared';
 import type { Pool } from 'pg';
 import { withTransaction, type Database } from '../../db/pool';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../../db/repositories/restaurant.repository';
 import { mapInBatches } from './mapInBatches';
 import { parseRow, type ParsedRow } from './parseRow';
-import { planImport } from './planImport';
+import { planImport, type PlannedRow } from './planImport';
 import { readTable } from './readTable';
 import { writeSpreadsheet, type SpreadsheetFormat } from './writeSpreadsheet';
 
@@ -59,14 +59,19 @@ async function storeRows(db: Database, parsedRows: ParsedRow[]): Promise<ImportR
   await lockRestaurants(db);
   const plannedRows = await planImport(parsedRows, await listRestaurants(db));
 
-  const listChanges = (action: ImportRow['action']): Parameters<typeof updateRestaurants>[1] =>
-    plannedRows.flatMap(({ report, change }) =>
-      change && report.action === action ? [{ ...change.content, id: change.id, status: change.status }] : [],
-    );
-  const creations = listChanges('create');
-  const updates = listChanges('update');
+  const creations = listChanges(plannedRows, 'create');
+  const updates = listChanges(plannedRows, 'update');
   // Even an empty statement would invalidate the cached catalog.
   if (creations.length > 0) await insertRestaurants(db, creations);
   if (updates.length > 0) await updateRestaurants(db, updates);
   return plannedRows.map(row => row.report);
+}
+
+function listChanges(
+  plannedRows: PlannedRow[],
+  action: ImportRow['action'],
+): (RestaurantContent & { id: string; status: RestaurantStatus })[] {
+  return plannedRows.flatMap(({ report, change }) =>
+    change && report.action === action ? [{ ...change.content, id: change.id, status: change.status }] : [],
+  );
 }

@@ -1,6 +1,6 @@
 import { formatPhone, type RestaurantContent } from '@kerasma/shared';
 import { stringify } from 'csv-stringify/sync';
-import writeExcelFile from 'write-excel-file/node';
+import writeExcelFile from 'write-excel-file/universal';
 import { escapeFormula } from './cellSyntax';
 import { COLUMNS, WEEKDAY_COLUMNS, type Cells, type Column } from './columns';
 import { formatRow } from './formatRow';
@@ -52,7 +52,7 @@ function writeCsv(rows: Cells[]): Buffer {
   return Buffer.from(stringify([COLUMNS, ...records], options));
 }
 
-function writeWorkbook(rows: Cells[]): Promise<Buffer> {
+async function writeWorkbook(rows: Cells[]): Promise<Buffer> {
   const header = COLUMNS.map(column => ({ value: column, fontWeight: 'bold' as const }));
   // Blank cells get the text format too, so that Excel keeps a season typed later as `11-3`.
   const body = rows.map(cells =>
@@ -62,11 +62,12 @@ function writeWorkbook(rows: Cells[]): Promise<Buffer> {
       format: EXCEL_TEXT_FORMAT,
     })),
   );
-  return writeExcelFile([header, ...body], {
+  const workbook = await writeExcelFile([header, ...body], {
     sheet: 'Restaurants',
     columns: COLUMNS.map(column => ({ width: COLUMN_WIDTHS[column] ?? DEFAULT_COLUMN_WIDTH })),
     stickyRowsCount: 1,
-  }).toBuffer();
+  }).toBlob();
+  return Buffer.from(await workbook.arrayBuffer());
 }
 
 /** A text cell never runs as a formula, so only text that the import would unescape needs escaping. */
