@@ -1,4 +1,5 @@
 import {
+  CUISINE_LABELS,
   getLocalizedText,
   getMonthNumber,
   getSeasonRanges,
@@ -6,6 +7,7 @@ import {
   MONTHS,
   REGION_LABELS,
   roundDistance,
+  type Cuisine,
   type Language,
   type PriceLevel,
   type Region,
@@ -20,6 +22,8 @@ export interface Formatters {
   formatName(item: { name: string; nameGreek?: string }): string;
   /** "Old Harbour, Chania" */
   formatLocality(restaurant: { area: string; areaGreek?: string; region?: Region }): string;
+  /** "Seafood · €€" */
+  formatCuisineAndPrice(restaurant: { cuisines: Cuisine[]; priceLevel: PriceLevel }): string;
   formatDistance(meters: number): string;
   formatNumber(value: number, fractionDigits?: 0 | 1): string;
   formatPrice(priceEur: number): string;
@@ -60,6 +64,8 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
       const regionName = region && REGION_LABELS[language][region];
       return areaName === regionName ? areaName : [areaName, regionName].filter(Boolean).join(', ');
     },
+    formatCuisineAndPrice: ({ cuisines: [cuisine], priceLevel }) =>
+      joinTextParts([cuisine && CUISINE_LABELS[language][cuisine], formatPriceLevel(priceLevel)]),
     formatDistance(meters) {
       const { value, unit, fractionDigits } = roundDistance(meters);
       return t(`restaurant.distance.${unit}`, {

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface DeviceStatus {
   isOnline: boolean;
+  isInForeground: boolean;
   /** Updated each minute and on return to the foreground. */
   nowMs: number;
   islandTime: IslandTime;
@@ -13,6 +14,7 @@ export const deviceStatusSlice = createSlice({
   name: 'deviceStatus',
   initialState: (): DeviceStatus => ({
     isOnline: true,
+    isInForeground: true,
     nowMs: Date.now(),
     islandTime: getIslandTime(new Date()),
     hasStorageFailed: false,
@@ -20,6 +22,9 @@ export const deviceStatusSlice = createSlice({
   reducers: {
     networkChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isOnline = isOnline;
+    },
+    appStateChanged(state, { payload: isInForeground }: PayloadAction<boolean>) {
+      state.isInForeground = isInForeground;
     },
     clockTicked(state, { payload: nowMs }: PayloadAction<number>) {
       state.nowMs = nowMs;
@@ -35,5 +40,5 @@ export const deviceStatusSlice = createSlice({
   },
 });
 
-export const { networkChanged, clockTicked, storageFailed } = deviceStatusSlice.actions;
+export const { networkChanged, appStateChanged, clockTicked, storageFailed } = deviceStatusSlice.actions;
 export const { selectNowMs, selectIslandTime } = deviceStatusSlice.selectors;

@@ -3,7 +3,7 @@ import type { Persistor } from 'redux-persist';
 import { api } from '../api/api';
 import type { NetworkService, Unsubscribe } from '../device/DeviceServices';
 import { syncCatalog } from './catalog/syncCatalog';
-import { clockTicked, networkChanged } from './deviceStatus.slice';
+import { appStateChanged, clockTicked, networkChanged } from './deviceStatus.slice';
 import { refreshLocation } from './location.slice';
 import type { AppStore } from './store';
 
@@ -32,6 +32,7 @@ export function watchDevice(store: AppStore, persistor: Persistor, network: Netw
   });
 
   const appStateSubscription = AppState.addEventListener('change', appState => {
+    store.dispatch(appStateChanged(appState === 'active'));
     if (appState === 'active') refreshAll();
     else void persistor.flush();
   });

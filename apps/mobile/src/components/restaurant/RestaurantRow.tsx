@@ -1,8 +1,7 @@
 import type { CatalogRestaurant, IslandTime } from '@kerasma/shared';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { formatPriceLevel, joinTextParts } from '../../i18n/formatters';
+import { joinTextParts } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../theme';
 import { AppText } from '../AppText';
@@ -36,9 +35,7 @@ export const RestaurantRow = memo(function RestaurantRow({
   onPress,
   ...accessibilityProps
 }: RestaurantRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatName, formatLocality, formatDistance } = useFormatters();
-  const [cuisine] = restaurant.cuisines;
+  const { formatName, formatCuisineAndPrice, formatLocality, formatDistance } = useFormatters();
 
   return (
     <View>
@@ -49,11 +46,7 @@ export const RestaurantRow = memo(function RestaurantRow({
             {formatName(restaurant)}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {joinTextParts([
-              cuisine && t(`cuisines.${cuisine}`),
-              formatPriceLevel(restaurant.priceLevel),
-              formatLocality(restaurant),
-            ])}
+            {joinTextParts([formatCuisineAndPrice(restaurant), formatLocality(restaurant)])}
           </AppText>
           <OpenStatusText schedule={restaurant} at={statusTime} />
           <View style={styles.facts}>

@@ -1,1 +1,23 @@
-export const discover = {} as const;
+export const discover = {
+  search: 'Search the guide',
+  shakeTitle: 'Shake for a table',
+  shakeOffTitle: 'Find a table',
+  pickNearby: 'We’ll pick somewhere open near you',
+  pickAnywhere: 'We’ll pick somewhere that’s open now',
+  surpriseMe: 'Surprise me',
+  nearby: 'Nearby',
+  openNearYou: 'Open near you',
+  openNow: 'Open now',
+  nothingOpen: {
+    title: 'Every kitchen is closed right now',
+    message: 'Search can show what’s open at any other time.',
+  },
+  explore: 'Explore the island',
+  cuisines: 'What do you fancy?',
+  ranking: 'Diners’ favourites',
+  seeAllOf: 'See all: {{title}}',
+  placeCount_one: '{{count, number}} place',
+  placeCount_other: '{{count, number}} places',
+  voteCount_one: '{{count, number}} vote',
+  voteCount_other: '{{count, number}} votes',
+} as const;
