@@ -19,6 +19,7 @@ import { photoRoutes } from './routes/photo.routes';
 import { restaurantRoutes } from './routes/restaurant.routes';
 import { reviewRoutes } from './routes/review.routes';
 import { signInRoutes } from './routes/session.routes';
+import { sharePageRoutes } from './routes/sharePage.routes';
 import { suggestionRoutes } from './routes/suggestion.routes';
 import { voteRoutes } from './routes/vote.routes';
 import { createCatalogCache, type CatalogSnapshot } from './services/catalog.service';
@@ -82,6 +83,7 @@ export async function buildApp({
   await app.register(reviewRoutes);
   await app.register(suggestionRoutes);
   await app.register(deviceRoutes);
+  await app.register(sharePageRoutes);
   await app.register(appLinksRoutes);
   await app.register(signInRoutes);
   await app.register(editorRoutes);

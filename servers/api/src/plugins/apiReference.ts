@@ -24,7 +24,15 @@ export async function registerApiReference(app: FastifyInstance): Promise<void> 
     });
     await docs.register(scalar, {
       routePrefix: '/docs',
-      configuration: { pageTitle: 'Kerasma API', withDefaultFonts: false, telemetry: false },
+      // These features call Scalar's hosted services.
+      configuration: {
+        pageTitle: 'Kerasma API',
+        withDefaultFonts: false,
+        telemetry: false,
+        showDeveloperTools: 'never',
+        agent: { disabled: true },
+        mcp: { disabled: true },
+      },
     });
   });
 }

@@ -14,16 +14,22 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internalError', 'Internal server error');
 }
 
+/** Returns what the client is told, and logs the cause when the fault is ours. */
+export function reportError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
+  const apiError = convertToApiError(error);
+  // The other properties of a database error quote row values, which include what diners wrote.
+  if (apiError.statusCode >= 500)
+    request.log.error({ error: { code: error.code, stack: error.stack } }, error.message);
+  return apiError;
+}
+
 /** Sends every failure as an `ApiErrorBody`. */
 export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message, fieldErrors } = convertToApiError(error);
-  // The other properties of a database error quote row values, which include what diners wrote.
-  if (statusCode >= 500)
-    request.log.error({ error: { code: error.code, stack: error.stack } }, error.message);
+  const { statusCode, code, message, fieldErrors } = reportError(error, request);
   if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.code(statusCode).send({ code, message, fieldErrors } satisfies ApiErrorBody);
 }

@@ -5,7 +5,7 @@ import { Type } from 'typebox';
 import { createNotFoundError } from '../apiError';
 import { findPhotoFile } from '../db/repositories/photo.repository';
 import { selectPhotoSize, storePhoto } from '../services/photo.service';
-import { IdParamsSchema, readUploadedFile } from './request';
+import { BinarySchema, IdParamsSchema, readUploadedFile } from './request';
 
 export const photoRoutes: FastifyPluginAsyncTypebox = async app => {
   app.get(
@@ -17,7 +17,7 @@ export const photoRoutes: FastifyPluginAsyncTypebox = async app => {
         produces: ['image/jpeg'],
         params: IdParamsSchema,
         querystring: Type.Object({ width: Type.Integer({ minimum: 1, default: PHOTO_WIDTHS.full }) }),
-        response: { 200: Type.Unsafe<Buffer>({ type: 'string', format: 'binary' }) },
+        response: { 200: BinarySchema },
       },
     },
     async (request, reply) => {

@@ -10,6 +10,7 @@ export const OffsetSchema = Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_
 export const IdParamsSchema = Type.Object({ id: IdSchema });
 export const DeviceHeadersSchema = Type.Object({ 'x-device-id': IdSchema });
 export const OptionalDeviceHeadersSchema = Type.Partial(DeviceHeadersSchema);
+export const BinarySchema = Type.Unsafe<Buffer>({ type: 'string', format: 'binary' });
 export const NoContentSchema = Type.Null({ description: 'No content' });
 
 /** The hash is all that the server stores of a device id. It is also the `authorId` of reviews. */
