@@ -1,0 +1,106 @@
+import { createTextFilter, listAreas, type AreaSummary, type SearchFilter } from '@kerasma/shared';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { joinTextParts } from '../../../i18n/formatters';
+import { selectCatalogIndex } from '../../../store/catalog/catalog.selectors';
+import { useAppSelector } from '../../../store/hooks';
+import { SCREEN_MARGIN, SPACING } from '../../../theme';
+import { AppText } from '../../AppText';
+import { ListRow } from '../../controls/ListRow';
+import { SearchField } from '../../forms/SearchField';
+import { Icon } from '../../Icon';
+import { Divider } from '../../layout/Divider';
+import { useSearchLabels } from '../useSearchLabels';
+
+// A fixed height keeps the field from moving as the matches change.
+const WINDOW_HEIGHT_FRACTION = 0.75;
+
+interface AreaPickerProps {
+  filter: SearchFilter;
+  allAreasLabel: string;
+  onSelect: (summary: AreaSummary | undefined) => void;
+}
+
+/** Lists the areas of the selected regions, those with most restaurants first. */
+export function AreaPicker({ filter, allAreasLabel, onSelect }: AreaPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatArea } = useSearchLabels();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const catalogIndex = useAppSelector(selectCatalogIndex);
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text.trim());
+  const findAreas = useMemo(
+    () =>
+      createTextFilter(listAreas(catalogIndex, filter.regions), ({ area, areaGreek }) => [area, areaGreek]),
+    [catalogIndex, filter.regions],
+  );
+  const areas = useMemo(() => findAreas(query), [findAreas, query]);
+
+  return (
+    <View style={[styles.picker, { height }]}>
+      <View style={styles.margins}>
+        <SearchField value={text} placeholder={t('search.area.placeholder')} onChangeText={setText} />
+      </View>
+      <FlashList
+        // Each query starts at the top of its matches.
+        key={query}
+        data={areas}
+        keyExtractor={({ region, area }) => `${region}/${area}`}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.margins}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          query ? null : (
+            <>
+              <AreaRow label={allAreasLabel} isSelected={!filter.area} onPress={() => onSelect(undefined)} />
+              <Divider />
+            </>
+          )
+        }
+        ListEmptyComponent={
+          <AppText color="textMuted" style={styles.noMatch}>
+            {t('search.area.noMatch')}
+          </AppText>
+        }
+        renderItem={({ item: summary }) => (
+          <AreaRow
+            label={formatArea(summary)}
+            description={joinTextParts([
+              t(`regions.${summary.region}`),
+              t('restaurant.count', { count: summary.restaurantCount }),
+            ])}
+            isSelected={summary.area === filter.area && summary.region === filter.areaRegion}
+            onPress={() => onSelect(summary)}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+interface AreaRowProps {
+  label: string;
+  description?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function AreaRow({ isSelected, ...props }: AreaRowProps): ReactElement {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      accessory={isSelected ? <Icon name="check" color="accent" /> : null}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexShrink: 1, gap: SPACING.xs, paddingTop: SPACING.xs },
+  margins: { paddingHorizontal: SCREEN_MARGIN },
+  noMatch: { padding: SPACING.xl, textAlign: 'center' },
+});
