@@ -3,6 +3,7 @@ import { getCalendarDay, type CalendarDay } from './calendar';
 import type { IslandTime } from './islandTime';
 import { getNextSeasonMonth } from './season';
 
+/** Exclusive: a restaurant that closes at 01:00 must still show as open at 00:30. */
 const CLOSES_SOON_MINUTES = 30;
 const MINUTES_PER_DAY = 24 * 60;
 const MIDNIGHT = '00:00';
@@ -25,6 +26,7 @@ function getMinuteOfDay(time: string): number {
 }
 
 function findClosure({ closedDateRanges }: Schedule, date: string): DateRange | undefined {
+  if (closedDateRanges.length === 0) return undefined;
   return closedDateRanges.find(range => range.from <= date && date <= range.to);
 }
 
@@ -34,11 +36,14 @@ function findCoveringSpan(schedule: Schedule, day: CalendarDay, time: string): O
 
   const { weekday } = day;
   const previousWeekday = (weekday + 6) % 7;
-  for (const span of schedule.hours) {
-    if (span.weekday === weekday) {
+  const { hours } = schedule;
+  // Without a JIT, as on Hermes, an indexed loop is faster than for-of, and this runs for every restaurant.
+  for (let spanIndex = 0; spanIndex < hours.length; spanIndex += 1) {
+    const span = hours[spanIndex];
+    if (span?.weekday === weekday) {
       const coversTime = span.opens <= time && (time < span.closes || span.closes <= span.opens);
       if (coversTime && !findClosure(schedule, day.date)) return span;
-    } else if (span.weekday === previousWeekday) {
+    } else if (span?.weekday === previousWeekday) {
       const coversTime = time < span.closes && span.closes <= span.opens;
       if (coversTime && !findClosure(schedule, day.previousDate)) return span;
     }
@@ -72,7 +77,7 @@ function getStatusWhileOpen(
     closesAt = spanEnd;
     span = findCoveringSpan(schedule, day, closesAt);
   }
-  return { kind: remainingMinutes <= CLOSES_SOON_MINUTES ? 'closesSoon' : 'open', closesAt };
+  return { kind: remainingMinutes < CLOSES_SOON_MINUTES ? 'closesSoon' : 'open', closesAt };
 }
 
 /** Returns the earliest start of a span on `day` that is not before `minTime`. */

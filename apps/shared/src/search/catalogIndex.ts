@@ -1,39 +1,83 @@
+import memoizeOne from 'memoize-one';
 import type { Language, Region } from '../constants';
+import { getDistanceMeters } from '../geo';
+import { isOpenAt } from '../hours';
 import { getLocalizedText } from '../labels';
 import type { CatalogRestaurant } from '../schemas';
+import { summarizeAreas, type AreaSummary } from './areas';
 import { createCatalogText, indexRestaurant, type CatalogText } from './catalogText';
+import { sortByKey } from './sortByKey';
 import { findTextMatches, type TextMatches } from './textMatches';
 
-const RESTAURANTS_PER_SLICE = 25;
+const RESTAURANTS_PER_SLICE = 10;
 
-export interface AreaSummary {
-  region: Region;
-  area: string;
-  areaGreek?: string;
-  restaurantCount: number;
+export interface IndexedRestaurant {
+  restaurant: CatalogRestaurant;
+  /** The position in `CatalogIndex.restaurants`. */
+  restaurantIndex: number;
 }
 
-/** The restaurants, and what is derived from them on first use. Only this module reads `cache`. */
+export type RestaurantPredicate = (restaurant: CatalogRestaurant, restaurantIndex: number) => boolean;
+
+/**
+ * Each function computes its result on first use and keeps it until its arguments change. Between two keystrokes
+ * the position, the minute and the language rarely do.
+ */
 export interface CatalogIndex {
   readonly restaurants: readonly CatalogRestaurant[];
-  readonly cache: {
-    catalogText: CatalogText;
-    areas?: AreaSummary[];
-    nameRanks: Partial<Record<Language, number[]>>;
-    /** The result count, the completions and the results of one keystroke share a text search. */
-    lastSearch?: { text: string; matches: TextMatches };
-  };
+  readonly catalogText: CatalogText;
+  getTextMatches: (text: string) => TextMatches;
+  getAreas: () => AreaSummary[];
+  getOpenPredicate: (date: string, time: string) => RestaurantPredicate;
+  /** In meters, for each restaurant index. */
+  getDistances: (lat: number, lng: number) => number[];
+  getIdOrder: () => IndexedRestaurant[];
+  getDistanceOrder: (lat: number, lng: number) => IndexedRestaurant[];
+  getNameOrder: (language: Language) => IndexedRestaurant[];
 }
 
 export function createCatalogIndex(restaurants: readonly CatalogRestaurant[]): CatalogIndex {
-  return { restaurants, cache: { catalogText: createCatalogText(), nameRanks: {} } };
+  const index: CatalogIndex = {
+    restaurants,
+    catalogText: createCatalogText(),
+    getTextMatches: memoizeOne(text => {
+      let isComplete = false;
+      while (!isComplete) isComplete = buildTextIndexSlice(index);
+      return findTextMatches(index.catalogText, text);
+    }),
+    getAreas: memoizeOne(() => summarizeAreas(restaurants)),
+    getOpenPredicate: memoizeOne((date, time): RestaurantPredicate => {
+      const islandTime = { date, time };
+      const results = new Array<boolean | undefined>(restaurants.length);
+      return (restaurant, restaurantIndex) => (results[restaurantIndex] ??= isOpenAt(restaurant, islandTime));
+    }),
+    getDistances: memoizeOne((lat, lng) =>
+      restaurants.map(restaurant => getDistanceMeters({ lat, lng }, restaurant)),
+    ),
+    getIdOrder: memoizeOne(() =>
+      restaurants
+        .map((restaurant, restaurantIndex) => ({ restaurant, restaurantIndex }))
+        .sort((a, b) => (a.restaurant.id < b.restaurant.id ? -1 : 1)),
+    ),
+    getDistanceOrder: memoizeOne((lat, lng) => {
+      const distances = index.getDistances(lat, lng);
+      return sortByKey(index.getIdOrder(), ({ restaurantIndex }) => distances[restaurantIndex] ?? Infinity);
+    }),
+    getNameOrder: memoizeOne(language => {
+      const collator = new Intl.Collator(language);
+      const getName = ({ restaurant }: IndexedRestaurant): string =>
+        getLocalizedText(language, restaurant.name, restaurant.nameGreek);
+      return [...index.getIdOrder()].sort((a, b) => collator.compare(getName(a), getName(b)));
+    }),
+  };
+  return index;
 }
 
 /**
  * Adds a few more restaurants to the text index, and returns true when it is complete. Calling this between
  * frames spares the first search from building the whole index.
  */
-export function buildTextIndexSlice({ restaurants, cache: { catalogText } }: CatalogIndex): boolean {
+export function buildTextIndexSlice({ restaurants, catalogText }: CatalogIndex): boolean {
   const start = catalogText.indexedRestaurantCount;
   for (const restaurant of restaurants.slice(start, start + RESTAURANTS_PER_SLICE)) {
     indexRestaurant(catalogText, restaurant);
@@ -41,54 +85,7 @@ export function buildTextIndexSlice({ restaurants, cache: { catalogText } }: Cat
   return catalogText.indexedRestaurantCount === restaurants.length;
 }
 
-export function getTextMatches(index: CatalogIndex, text: string): TextMatches {
-  const { cache } = index;
-  if (cache.lastSearch?.text !== text) {
-    let isComplete = false;
-    while (!isComplete) isComplete = buildTextIndexSlice(index);
-    cache.lastSearch = { text, matches: findTextMatches(cache.catalogText, text) };
-  }
-  return cache.lastSearch.matches;
-}
-
-function summarizeAreas(restaurants: readonly CatalogRestaurant[]): AreaSummary[] {
-  const areasByKey = new Map<string, AreaSummary>();
-  for (const { region, area, areaGreek } of restaurants) {
-    if (!area) continue;
-    const key = `${region}/${area}`;
-    const summary = areasByKey.get(key) ?? { region, area, restaurantCount: 0 };
-    summary.areaGreek ??= areaGreek;
-    summary.restaurantCount += 1;
-    areasByKey.set(key, summary);
-  }
-  return [...areasByKey.values()].sort(
-    (a, b) => b.restaurantCount - a.restaurantCount || (a.area < b.area ? -1 : 1),
-  );
-}
-
 /** Lists the areas of `regions`, or of the whole island when it is empty, those with most restaurants first. */
-export function listAreas({ restaurants, cache }: CatalogIndex, regions: readonly Region[]): AreaSummary[] {
-  cache.areas ??= summarizeAreas(restaurants);
-  return cache.areas.filter(({ region }) => regions.length === 0 || regions.includes(region));
-}
-
-function rankNames(restaurants: readonly CatalogRestaurant[], language: Language): number[] {
-  const { compare } = new Intl.Collator(language);
-  const ranks = restaurants.map(() => 0);
-  restaurants
-    .map(({ id, name, nameGreek }, restaurantIndex) => ({
-      id,
-      restaurantIndex,
-      name: getLocalizedText(language, name, nameGreek),
-    }))
-    .sort((a, b) => compare(a.name, b.name) || (a.id < b.id ? -1 : 1))
-    .forEach(({ restaurantIndex }, rank) => {
-      ranks[restaurantIndex] = rank;
-    });
-  return ranks;
-}
-
-/** Returns the alphabetical position of each restaurant index. Collating is too slow to repeat on each keystroke. */
-export function getNameRanks({ restaurants, cache }: CatalogIndex, language: Language): number[] {
-  return (cache.nameRanks[language] ??= rankNames(restaurants, language));
+export function listAreas(index: CatalogIndex, regions: readonly Region[]): AreaSummary[] {
+  return index.getAreas().filter(({ region }) => regions.length === 0 || regions.includes(region));
 }

@@ -1,5 +1,6 @@
 import type { CatalogRestaurant, VoteCounts } from '../schemas';
-import { getTextMatches, listAreas, type AreaSummary, type CatalogIndex } from './catalogIndex';
+import type { AreaSummary } from './areas';
+import type { CatalogIndex } from './catalogIndex';
 import type { Phrase, SearchField } from './catalogText';
 import { getLikeScore, NO_VOTES } from './likes';
 import { getMatchScore, matchesEveryWord, type EntryMatch } from './textIndex';
@@ -22,11 +23,20 @@ export interface SearchCompletions {
   dishes: DishSummary[];
 }
 
-function takeBest<T>(candidates: { value: T; score: number }[], count: number): T[] {
-  return candidates
-    .sort((a, b) => b.score - a.score)
-    .slice(0, count)
-    .map(({ value }) => value);
+interface Candidate<T> {
+  value: T;
+  score: number;
+}
+
+/** Keeps a short sorted list, because one letter can match a thousand candidates. Ties keep their order. */
+function takeBest<T>(candidates: Candidate<T>[], count: number): T[] {
+  let best: Candidate<T>[] = [];
+  for (const candidate of candidates) {
+    if (candidate.score > (best[count - 1]?.score ?? -Infinity)) {
+      best = [...best, candidate].sort((a, b) => b.score - a.score).slice(0, count);
+    }
+  }
+  return best.map(({ value }) => value);
 }
 
 function listCompleteMatches({ phraseMatches }: TextMatches, field: SearchField): EntryMatch<Phrase>[] {
@@ -59,24 +69,25 @@ function completeAreas(index: CatalogIndex, textMatches: TextMatches): AreaSumma
   const scoresByArea = new Map(
     listCompleteMatches(textMatches, 'area').map(match => [match.value.text, getMatchScore(match)]),
   );
-  const candidates = listAreas(index, [])
+  const candidates = index
+    .getAreas()
     .filter(({ area }) => scoresByArea.has(area))
     .map(summary => ({ value: summary, score: scoresByArea.get(summary.area) ?? 0 }));
   return takeBest(candidates, MAX_AREA_COUNT);
 }
 
-function completeDishes(textMatches: TextMatches): DishSummary[] {
-  const rankedPhrases = listCompleteMatches(textMatches, 'dish')
-    .map(match => ({ phrase: match.value, score: getMatchScore(match) }))
-    .sort(
-      (a, b) => b.score - a.score || b.phrase.restaurantIndexes.length - a.phrase.restaurantIndexes.length,
-    )
-    .map(({ phrase }) => phrase);
+function completeDishes(index: CatalogIndex, textMatches: TextMatches): DishSummary[] {
+  const matches = listCompleteMatches(textMatches, 'dish');
+  // Among equal matches, the dish on most menus comes first.
+  const candidates = matches.map(match => ({
+    value: match.value.text,
+    score: getMatchScore(match) + match.value.restaurantIndexes.length / (index.restaurants.length + 1),
+  }));
 
-  // Menus give one dish different Greek names, or none.
-  const names = [...new Set(rankedPhrases.map(phrase => phrase.text))].slice(0, MAX_DISH_COUNT);
+  // Menus give one dish different Greek names, or none, so a name can occur several times.
+  const names = [...new Set(takeBest(candidates, 3 * MAX_DISH_COUNT))].slice(0, MAX_DISH_COUNT);
   return names.map(name => {
-    const phrases = rankedPhrases.filter(phrase => phrase.text === name);
+    const phrases = matches.filter(match => match.value.text === name).map(match => match.value);
     return {
       name,
       nameGreek: phrases.find(phrase => phrase.textGreek)?.textGreek,
@@ -93,10 +104,10 @@ export function getSearchCompletions(
 ): SearchCompletions {
   if (!text.trim()) return { restaurants: [], areas: [], dishes: [] };
 
-  const textMatches = getTextMatches(index, text.trim());
+  const textMatches = index.getTextMatches(text.trim());
   return {
     restaurants: completeRestaurants(index, textMatches, voteCountsById),
     areas: completeAreas(index, textMatches),
-    dishes: completeDishes(textMatches),
+    dishes: completeDishes(index, textMatches),
   };
 }

@@ -1,9 +1,6 @@
-import { getIslandTime, getMonthNumber, isOpenAt } from '../hours';
-import type { CatalogRestaurant } from '../schemas';
-import { listAreas, type CatalogIndex } from './catalogIndex';
+import { getIslandTime, getMonthNumber } from '../hours';
+import type { CatalogIndex, RestaurantPredicate } from './catalogIndex';
 import type { SearchFilter } from './searchFilter';
-
-type RestaurantPredicate = (restaurant: CatalogRestaurant) => boolean;
 
 /** An area narrows its own region, and other selected regions stay whole. */
 function createAreaPredicate(
@@ -12,7 +9,8 @@ function createAreaPredicate(
 ): RestaurantPredicate {
   const areaRegions = areaRegion
     ? [areaRegion]
-    : listAreas(index, [])
+    : index
+        .getAreas()
         .filter(summary => summary.area === area)
         .map(summary => summary.region);
   const keepsOtherRegions = regions.length > 0 && areaRegions.length > 0;
@@ -20,12 +18,17 @@ function createAreaPredicate(
     areaRegions.includes(restaurant.region) ? restaurant.area === area : keepsOtherRegions;
 }
 
-/** Returns a test for every criterion of `filter` except its text. */
-export function createFilterPredicate(
+export function createOpenPredicate(index: CatalogIndex, instant: Date): RestaurantPredicate {
+  const { date, time } = getIslandTime(instant);
+  return index.getOpenPredicate(date, time);
+}
+
+/** Returns a predicate for each criterion of `filter` except its text, the cheapest first. */
+export function listFilterPredicates(
   index: CatalogIndex,
   filter: SearchFilter,
   now: Date,
-): RestaurantPredicate {
+): RestaurantPredicate[] {
   const { regions, priceLevels, cuisines } = filter;
   const predicates: RestaurantPredicate[] = [];
 
@@ -39,13 +42,7 @@ export function createFilterPredicate(
     const month = getMonthNumber(getIslandTime(now).date);
     predicates.push(({ seasonMonths }) => seasonMonths.includes(month));
   }
-  if (filter.openNow) {
-    const islandTime = getIslandTime(now);
-    predicates.push(restaurant => isOpenAt(restaurant, islandTime));
-  }
-  if (filter.openAt) {
-    const islandTime = getIslandTime(new Date(filter.openAt));
-    predicates.push(restaurant => isOpenAt(restaurant, islandTime));
-  }
-  return restaurant => predicates.every(predicate => predicate(restaurant));
+  if (filter.openNow) predicates.push(createOpenPredicate(index, now));
+  if (filter.openAt) predicates.push(createOpenPredicate(index, new Date(filter.openAt)));
+  return predicates;
 }

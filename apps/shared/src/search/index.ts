@@ -1,10 +1,5 @@
-export {
-  buildTextIndexSlice,
-  createCatalogIndex,
-  listAreas,
-  type AreaSummary,
-  type CatalogIndex,
-} from './catalogIndex';
+export type { AreaSummary } from './areas';
+export { buildTextIndexSlice, createCatalogIndex, listAreas, type CatalogIndex } from './catalogIndex';
 export { getSearchCompletions, type DishSummary, type SearchCompletions } from './completions';
 export { createTextFilter, filterByText } from './filterByText';
 export { getLikePercentage, getLikeScore } from './likes';

@@ -1,9 +1,8 @@
 import type { Language } from '../constants';
-import { getDistanceMeters, type Coordinates } from '../geo';
-import { getIslandTime, isOpenAt } from '../hours';
+import type { Coordinates } from '../geo';
 import type { CatalogRestaurant, MenuItem, VoteCounts } from '../schemas';
-import { getNameRanks, getTextMatches, type CatalogIndex } from './catalogIndex';
-import { createFilterPredicate } from './filterPredicate';
+import type { CatalogIndex, IndexedRestaurant } from './catalogIndex';
+import { createOpenPredicate, listFilterPredicates } from './filterPredicate';
 import { getLikeScore, NO_VOTES } from './likes';
 import {
   listFilterCriteria,
@@ -11,6 +10,8 @@ import {
   type FilterCriterion,
   type SearchFilter,
 } from './searchFilter';
+import { sortByKey } from './sortByKey';
+import type { TextMatches } from './textMatches';
 
 export const SORT_ORDERS = ['relevance', 'distance', 'name', 'likes'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
@@ -34,66 +35,64 @@ export interface SearchResult {
   matchedDish?: MenuItem;
 }
 
-interface Match {
-  result: SearchResult;
-  restaurantIndex: number;
-  textScore: number;
-  /** Lower sorts first. */
-  sortKey: number;
-}
-
+/** Returns the matching restaurants in the order of `candidates`. */
 function findMatches(
   index: CatalogIndex,
-  { filter, now, origin, radiusMeters = Infinity }: CatalogQuery,
-): Match[] {
-  const text = filter.query.trim();
-  const textMatches = text ? getTextMatches(index, text) : undefined;
-  const matchesFilter = createFilterPredicate(index, filter, now);
+  query: CatalogQuery,
+  candidates: IndexedRestaurant[],
+): IndexedRestaurant[] {
+  const { filter, now, origin, radiusMeters } = query;
+  let matches = candidates;
 
-  const matches: Match[] = [];
-  index.restaurants.forEach((restaurant, restaurantIndex) => {
-    const textScore = textMatches ? textMatches.scores[restaurantIndex] : 1;
-    if (!textScore || !matchesFilter(restaurant)) return;
-
-    const distanceMeters = origin && getDistanceMeters(origin, restaurant);
-    if (distanceMeters !== undefined && distanceMeters > radiusMeters) return;
-
-    const result = { restaurant, distanceMeters, matchedDish: textMatches?.dishes[restaurantIndex] };
-    matches.push({ result, restaurantIndex, textScore, sortKey: 0 });
-  });
+  const textMatches = getTextMatches(index, filter);
+  if (textMatches) matches = matches.filter(match => textMatches.scores[match.restaurantIndex] !== 0);
+  if (origin && radiusMeters !== undefined) {
+    const distances = index.getDistances(origin.lat, origin.lng);
+    matches = matches.filter(match => (distances[match.restaurantIndex] ?? Infinity) <= radiusMeters);
+  }
+  for (const predicate of listFilterPredicates(index, filter, now)) {
+    matches = matches.filter(match => predicate(match.restaurant, match.restaurantIndex));
+  }
   return matches;
 }
 
-function createSortKeyGetter(index: CatalogIndex, query: CatalogQuery): (match: Match) => number {
-  const { filter, sort, now, voteCountsById, origin, language = 'en' } = query;
-  const getScore = ({ id }: CatalogRestaurant): number => getLikeScore(voteCountsById[id] ?? NO_VOTES);
+function getTextMatches(index: CatalogIndex, filter: SearchFilter): TextMatches | undefined {
+  const text = filter.query.trim();
+  return text ? index.getTextMatches(text) : undefined;
+}
 
-  if (sort === 'distance' && origin) return ({ result }) => result.distanceMeters ?? 0;
-  if (sort === 'likes') return ({ result }) => -getScore(result.restaurant);
-  if (sort === 'name') {
-    const nameRanks = getNameRanks(index, language);
-    return ({ restaurantIndex }) => nameRanks[restaurantIndex] ?? 0;
-  }
+function findSortedMatches(index: CatalogIndex, query: CatalogQuery): IndexedRestaurant[] {
+  const { filter, sort, now, voteCountsById, origin, language = 'en' } = query;
+  if (sort === 'distance' && origin)
+    return findMatches(index, query, index.getDistanceOrder(origin.lat, origin.lng));
+  if (sort === 'name') return findMatches(index, query, index.getNameOrder(language));
+
+  const matches = findMatches(index, query, index.getIdOrder());
+  const getScore = ({ id }: CatalogRestaurant): number => getLikeScore(voteCountsById[id] ?? NO_VOTES);
+  if (sort === 'likes') return sortByKey(matches, ({ restaurant }) => -getScore(restaurant));
 
   // The text score is an integer and the like score is below 1, so each term only breaks ties of the one before.
-  const islandTime = getIslandTime(filter.openAt ? new Date(filter.openAt) : now);
-  return ({ result: { restaurant }, textScore }) =>
-    -(2 * textScore + (isOpenAt(restaurant, islandTime) ? 1 : 0) + getScore(restaurant));
+  const textScores = getTextMatches(index, filter)?.scores;
+  const isOpen = createOpenPredicate(index, filter.openAt ? new Date(filter.openAt) : now);
+  return sortByKey(matches, ({ restaurant, restaurantIndex }) => {
+    const textScore = textScores?.[restaurantIndex] ?? 0;
+    return -(2 * textScore + (isOpen(restaurant, restaurantIndex) ? 1 : 0) + getScore(restaurant));
+  });
 }
 
 /** Ties go by id, so that the app and every API instance list the same order. */
 export function queryCatalog(index: CatalogIndex, query: CatalogQuery): SearchResult[] {
-  const matches = findMatches(index, query);
-  const getSortKey = createSortKeyGetter(index, query);
-  for (const match of matches) match.sortKey = getSortKey(match);
-
-  return matches
-    .sort((a, b) => a.sortKey - b.sortKey || (a.result.restaurant.id < b.result.restaurant.id ? -1 : 1))
-    .map(match => match.result);
+  const distances = query.origin && index.getDistances(query.origin.lat, query.origin.lng);
+  const dishes = getTextMatches(index, query.filter)?.dishes;
+  return findSortedMatches(index, query).map(({ restaurant, restaurantIndex }) => ({
+    restaurant,
+    distanceMeters: distances?.[restaurantIndex],
+    matchedDish: dishes?.[restaurantIndex],
+  }));
 }
 
 export function countCatalogMatches(index: CatalogIndex, query: CatalogQuery): number {
-  return findMatches(index, query).length;
+  return findMatches(index, query, index.getIdOrder()).length;
 }
 
 /** Returns the criterion whose removal gives most results, or undefined when no single removal adds any. */

@@ -2,7 +2,8 @@ import { MAX_QUERY_LENGTH } from '../limits';
 import { splitWords, type SpelledWord } from './spelling';
 import type { MaxTypoCount } from './vocabulary';
 
-const MAX_WORD_COUNT = 12;
+/** Further words are ignored. The catalog search keeps one bit for each word in a 16-bit mask. */
+const MAX_WORD_COUNT = 16;
 
 /** Articles, prepositions and conjunctions, which people add to a name or leave out of it. */
 const STOP_WORDS = new Set(

@@ -94,14 +94,20 @@ export function matchesEveryWord({ qualities }: EntryMatch<unknown>): boolean {
   return !qualities.includes(0);
 }
 
-/** Whether the query is a whole text of the entry, so that "Mylos" can rank above "Mylos Garden". */
-export function matchesWholeText({ qualities, wordCounts }: EntryMatch<unknown>): boolean {
-  return (
-    wordCounts.includes(qualities.length) &&
-    qualities.every(quality => quality >= MATCH_QUALITY.phonetic || quality === MATCH_QUALITY.typo)
-  );
+function isWholeWordQuality(quality: number): boolean {
+  return quality >= MATCH_QUALITY.phonetic || quality === MATCH_QUALITY.typo;
 }
 
+/** Whether the query is a whole text of the entry, so that "Mylos" can rank above "Mylos Garden". */
+export function matchesWholeText({ qualities, wordCounts }: EntryMatch<unknown>): boolean {
+  return wordCounts.includes(qualities.length) && qualities.every(isWholeWordQuality);
+}
+
+export function sumQualities({ qualities }: EntryMatch<unknown>): number {
+  return qualities.reduce((sum, quality) => sum + quality, 0);
+}
+
+/** Returns an integer; higher is better. */
 export function getMatchScore(match: EntryMatch<unknown>): number {
-  return match.qualities.reduce((sum, quality) => sum + quality, matchesWholeText(match) ? 0.5 : 0);
+  return 2 * sumQualities(match) + (matchesWholeText(match) ? 1 : 0);
 }

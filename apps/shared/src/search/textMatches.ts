@@ -1,7 +1,8 @@
 import type { MenuItem } from '../schemas';
 import type { CatalogText, Phrase, SearchField } from './catalogText';
 import { listQueryVariants, type QueryVariant } from './queryVariants';
-import { findEntries, matchesWholeText, type EntryMatch } from './textIndex';
+import { sortByKey } from './sortByKey';
+import { findEntries, matchesWholeText, sumQualities, type EntryMatch } from './textIndex';
 
 /** The steps exceed the best match quality, so the field decides first. */
 const FIELD_SCORES: Record<SearchField, number> = { name: 80, area: 60, region: 40, cuisine: 20, dish: 0 };
@@ -14,30 +15,55 @@ export interface TextMatches {
   phraseMatches: EntryMatch<Phrase>[];
 }
 
-/** Returns the best score of one word of the query in each restaurant's fields other than its menu. */
-function scoreWord(matches: EntryMatch<Phrase>[], wordIndex: number, restaurantCount: number): Uint8Array {
-  const scores = new Uint8Array(restaurantCount);
+/** The state of each restaurant index while one query is matched. */
+interface PartialMatches {
+  scores: Uint16Array;
+  /** Bit n is set while word n of the query has not been found. */
+  missingWordMasks: Uint16Array;
+  dishes: (MenuItem | undefined)[];
+}
+
+/** Adds the best score of one word of the query in each restaurant's name, area, region and cuisines. */
+function matchWord(
+  { scores, missingWordMasks }: PartialMatches,
+  matches: EntryMatch<Phrase>[],
+  wordIndex: number,
+): void {
+  const wordScores = new Uint8Array(scores.length);
+  const otherWordsMask = ~(1 << wordIndex);
   for (const match of matches) {
     const quality = match.qualities[wordIndex];
-    if (!quality || match.value.field === 'dish') continue;
+    if (!quality) continue;
 
     const score = FIELD_SCORES[match.value.field] + 2 * quality + (matchesWholeText(match) ? 1 : 0);
     for (const restaurantIndex of match.value.restaurantIndexes) {
-      if (score > (scores[restaurantIndex] ?? 0)) scores[restaurantIndex] = score;
+      const gain = score - (wordScores[restaurantIndex] ?? 0);
+      if (gain <= 0) continue;
+      wordScores[restaurantIndex] = score;
+      scores[restaurantIndex] = (scores[restaurantIndex] ?? 0) + gain;
+      missingWordMasks[restaurantIndex] = (missingWordMasks[restaurantIndex] ?? 0) & otherWordsMask;
     }
   }
-  return scores;
 }
 
-/** Returns 0 unless each word of the query is in a field of the restaurant or in the dish. */
-function sumScores(scoresByWord: Uint8Array[], restaurantIndex: number, dishQualities: number[]): number {
-  let sum = 0;
-  for (let wordIndex = 0; wordIndex < scoresByWord.length; wordIndex += 1) {
-    const score = scoresByWord[wordIndex]?.[restaurantIndex] || dishQualities[wordIndex];
-    if (!score) return 0;
-    sum += score;
+/** One dish must have all the missing words, so "grilled octopus" is not grilled lamb and an octopus salad. */
+function matchDish({ scores, missingWordMasks, dishes }: PartialMatches, match: EntryMatch<Phrase>): void {
+  const { value: dish, qualities } = match;
+  const dishWordMask = qualities.reduce(
+    (mask, quality, wordIndex) => (quality ? mask | (1 << wordIndex) : mask),
+    0,
+  );
+  const dishScore = sumQualities(match);
+
+  const { restaurantIndexes } = dish;
+  for (let position = 0; position < restaurantIndexes.length; position += 1) {
+    const restaurantIndex = restaurantIndexes[position] ?? 0;
+    const missingWordMask = missingWordMasks[restaurantIndex];
+    if (!missingWordMask || (missingWordMask & dishWordMask) !== missingWordMask) continue;
+    missingWordMasks[restaurantIndex] = 0;
+    scores[restaurantIndex] = (scores[restaurantIndex] ?? 0) + dishScore;
+    dishes[restaurantIndex] = dish.menuItems[position];
   }
-  return sum;
 }
 
 function matchVariant(catalogText: CatalogText, variant: QueryVariant): TextMatches | undefined {
@@ -45,26 +71,33 @@ function matchVariant(catalogText: CatalogText, variant: QueryVariant): TextMatc
   if (phraseMatches.length === 0) return undefined;
 
   const restaurantCount = catalogText.indexedRestaurantCount;
-  const scoresByWord = variant.words.map((_, wordIndex) =>
-    scoreWord(phraseMatches, wordIndex, restaurantCount),
-  );
-  const noDish: number[] = [];
-  const scores = new Uint16Array(restaurantCount).map((_, restaurantIndex) =>
-    sumScores(scoresByWord, restaurantIndex, noDish),
-  );
+  const partialMatches: PartialMatches = {
+    scores: new Uint16Array(restaurantCount),
+    missingWordMasks: new Uint16Array(restaurantCount).fill(2 ** variant.words.length - 1),
+    dishes: new Array(restaurantCount),
+  };
 
-  // One dish at a time, so that "grilled octopus" does not match grilled lamb beside an octopus salad.
-  const dishes = new Array<MenuItem | undefined>(restaurantCount);
-  for (const { value: phrase, qualities } of phraseMatches) {
-    if (phrase.field !== 'dish') continue;
-    phrase.restaurantIndexes.forEach((restaurantIndex, position) => {
-      const score = sumScores(scoresByWord, restaurantIndex, qualities);
-      if (score <= (scores[restaurantIndex] ?? 0)) return;
-      scores[restaurantIndex] = score;
-      dishes[restaurantIndex] = phrase.menuItems[position];
-    });
-  }
-  return scores.some(score => score > 0) ? { scores, dishes, phraseMatches } : undefined;
+  // One letter starts a word on nearly every menu, so it can narrow a dish but not select one.
+  const longWordIndexes = variant.words.flatMap((word, wordIndex) =>
+    word.spelling.length > 1 ? [wordIndex] : [],
+  );
+  const dishMatches = phraseMatches.filter(
+    ({ value, qualities }) =>
+      value.field === 'dish' && longWordIndexes.some(wordIndex => qualities[wordIndex]),
+  );
+  const otherMatches = phraseMatches.filter(match => match.value.field !== 'dish');
+  variant.words.forEach((_, wordIndex) => matchWord(partialMatches, otherMatches, wordIndex));
+  for (const match of sortByKey(dishMatches, dishMatch => -sumQualities(dishMatch)))
+    matchDish(partialMatches, match);
+
+  const { scores, missingWordMasks, dishes } = partialMatches;
+  if (!missingWordMasks.includes(0)) return undefined;
+  // With one word, a restaurant that lacks it has no score.
+  const completeScores =
+    variant.words.length === 1
+      ? scores
+      : scores.map((score, restaurantIndex) => (missingWordMasks[restaurantIndex] ? 0 : score));
+  return { scores: completeScores, dishes, phraseMatches };
 }
 
 export function findTextMatches(catalogText: CatalogText, text: string): TextMatches {

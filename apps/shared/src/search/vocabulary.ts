@@ -12,7 +12,7 @@ export const MATCH_QUALITY = {
 } as const;
 
 /** A short prefix of an unusual reading is mostly noise: "ve" is not the start of "beef". */
-const MIN_UNUSUAL_PREFIX_LENGTH = 4;
+const MIN_UNUSUAL_PREFIX_LENGTH = 3;
 /** The shortest typed text that may contain each kind of typo. */
 const MIN_LENGTH_FOR = { typo: 4, typoInPrefix: 5, typoInInitial: 5, typoInPhoneticKey: 6, twoTypos: 8 };
 
