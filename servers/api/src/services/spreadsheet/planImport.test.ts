@@ -110,6 +110,10 @@ describe('planImport changes', () => {
     expect(row.report).toMatchObject({ action: 'skip', issues: [{ column: 'name', code: 'required' }] });
   });
 
+  it.each(['TOTAL', 'Σύνολο:', '====='])('creates no restaurant for the layout row %s', async name => {
+    expect(await listActions(`name\nMylos\n${name}`)).toEqual(['create', 'skip']);
+  });
+
   it('skips a row whose cells an unquoted comma has shifted', async () => {
     const [row] = await planCsv('name,cuisines,address\nMylos,greek,fish,1 Main Street');
 
@@ -156,7 +160,7 @@ describe('planImport changes', () => {
 
         expect(secondPlan.filter(row => row.change)).toEqual([]);
       }),
-      { seed: 1, numRuns: 500 },
+      { seed: 7, numRuns: 1000 },
     );
   });
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  normalizeLabel,
   parseRestaurantInput,
   RESTAURANT_MAX_COUNTS,
   type EditorRestaurant,
@@ -22,6 +23,8 @@ export interface PlannedRow {
 }
 
 const DRAFT_DEFAULTS = getParsedValue(parseRestaurantInput({ name: 'Unnamed' }));
+/** The first cell of a row of totals, or of a divider: any text without letters or digits equals `***`. */
+const LAYOUT_LABELS = ['***', 'Total', 'Totals', 'Grand total', 'Σύνολο'].map(normalizeLabel);
 
 /** Decides what each row does. Returns one entry per row, in the order of the file. */
 export async function planImport(
@@ -35,8 +38,8 @@ export async function planImport(
 
   // The most exact rows go first, so that a vaguer row finds the same restaurants when the file is imported again.
   const getPriority = (row: ParsedRow): number => {
-    if (matcher.findById(row.id)) return 0;
-    return row.fields.lat === undefined ? 2 : 1;
+    const { lat, area, areaGreek, region, name } = row.fields;
+    return [matcher.findById(row.id), lat, area, areaGreek, region, name].findIndex(key => key !== undefined);
   };
   const orderedRows = [...rows].sort((left, right) => getPriority(left) - getPriority(right));
 
@@ -63,15 +66,39 @@ function planRowByName(row: ParsedRow, matcher: RestaurantMatcher): PlannedRow {
   }
 
   const [target, ...otherTargets] = matcher.findByNameAndLocation(row.fields);
-  if (otherTargets.length > 0) return skipRow(row, [{ code: 'ambiguousMatch' }]);
-  return target ? planUpdate(row, target, matcher) : planCreation(row, matcher);
+  if (!target) return planCreation(row, matcher);
+
+  const plannedRow =
+    otherTargets.length > 0 ? skipRow(row, [{ code: 'ambiguousMatch' }]) : planUpdate(row, target, matcher);
+  // Reserves the position. A restaurant that a later row created there would match this row in the next import.
+  if (
+    plannedRow.report.action === 'skip' &&
+    row.fields.lat !== undefined &&
+    target.content.lat === undefined
+  ) {
+    matcher.addTarget(buildDraftTarget(row));
+  }
+  return plannedRow;
+}
+
+function buildDraftTarget(row: ParsedRow): ImportTarget {
+  return {
+    id: randomUUID(),
+    status: 'draft',
+    content: mergeRow(DRAFT_DEFAULTS, row),
+    rowNumber: row.rowNumber,
+  };
 }
 
 function planCreation(row: ParsedRow, matcher: RestaurantMatcher): PlannedRow {
-  const content = mergeRow(DRAFT_DEFAULTS, row);
-  const target: ImportTarget = { id: randomUUID(), status: 'draft', content, rowNumber: row.rowNumber };
+  const target = buildDraftTarget(row);
+  const { name } = target.content;
+  if (LAYOUT_LABELS.includes(normalizeLabel(name))) {
+    return skipRow(row, [{ column: 'name', code: 'invalid', value: name }]);
+  }
+
   matcher.addTarget(target);
-  return { report: buildReport(row, content.name, 'create'), change: target };
+  return { report: buildReport(row, name, 'create'), change: target };
 }
 
 function planUpdate(row: ParsedRow, target: ImportTarget, matcher: RestaurantMatcher): PlannedRow {
