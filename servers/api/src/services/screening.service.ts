@@ -10,18 +10,28 @@ const DELIBERATE_LINK_PATTERNS = [
   /^[^/]+\.[a-z]+\//,
 ];
 
-// On Crete these are food (cock in wine), drinks, villages (Analipsi), or words of visitors' languages.
-const AMBIGUOUS_ENGLISH_WORDS = ['anal', 'anus', 'cock', 'cum', 'dick', 'fag', 'negro', 'sex', 'tit'];
-const HARMLESS_ENGLISH_TERMS = ['shitake', 'shiitake', 'rapeseed', 'pissaladi', 'faggots in'];
+// These entries of the library's list begin too many place names (Analipsi) and foreign words (râpé).
+const IGNORED_DATASET_WORDS = ['abo', 'anal', 'anus', 'cum', 'fag', 'negro', 'rape', 'semen', 'sex', 'tit'];
+// Food and wine (cock in wine, Assyrtiko), and everyday words of visitors' languages: German "thick",
+// Swedish "end", French "delay".
+const HARMLESS_WORDS = [
+  'ass(?!es\\b|[chlw])\\w+',
+  'cock(les?|erels?)?',
+  'shii?takes?',
+  'piss(aladi|enlit|id)\\w*',
+  'dick(e[mnrs]?|inson)?',
+  'slut(en|et|[at]\\w*)?',
+  'retards?',
+  'fukt\\w*',
+];
+const HARMLESS_WORD_PATTERN = new RegExp(`\\b(${HARMLESS_WORDS.join('|')})\\b`, 'gi');
 
-const englishTerms = new DataSet<{ originalWord: string }>()
-  .addAll(englishDataset)
-  .removePhrasesIf(phrase => AMBIGUOUS_ENGLISH_WORDS.includes(phrase.metadata?.originalWord ?? ''))
-  .build();
 const englishMatcher = new RegExpMatcher({
   ...englishRecommendedTransformers,
-  blacklistedTerms: englishTerms.blacklistedTerms,
-  whitelistedTerms: [...(englishTerms.whitelistedTerms ?? []), ...HARMLESS_ENGLISH_TERMS],
+  ...new DataSet<{ originalWord: string }>()
+    .addAll(englishDataset)
+    .removePhrasesIf(phrase => IGNORED_DATASET_WORDS.includes(phrase.metadata?.originalWord ?? ''))
+    .build(),
 });
 
 // obscenity has no Greek list, finds word boundaries in ASCII only, and reads Greek letters as Latin
@@ -29,7 +39,7 @@ const englishMatcher = new RegExpMatcher({
 const GREEK_WORD_PATTERN = /(?<!\p{L})\p{Script=Greek}+(?!\p{L})/gu;
 const GREEK_OBSCENITY_STEMS = [
   'μαλάκ(α|ας|ες|ω)$',
-  'μαλακ(ας|ία|ίες|ιες)$',
+  'μαλακ(ας|ες|ία|ίες|ιες)$',
   'μαλακισμ',
   'γαμ[ηή](σου|θ|μ[εέ]ν)',
   'γαμι[εέοόωώ]',
@@ -62,10 +72,8 @@ function containsLink(text: string): boolean {
 
 function containsObscenity(text: string): boolean {
   const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
-  return (
-    words.some(word => GREEK_OBSCENITY_PATTERN.test(word)) ||
-    englishMatcher.hasMatch(text.replace(GREEK_WORD_PATTERN, ''))
-  );
+  const latinText = text.replace(GREEK_WORD_PATTERN, '').replace(HARMLESS_WORD_PATTERN, '');
+  return words.some(word => GREEK_OBSCENITY_PATTERN.test(word)) || englishMatcher.hasMatch(latinText);
 }
 
 /** Returns the reason why an editor must see `text` before diners do, if there is one. */
