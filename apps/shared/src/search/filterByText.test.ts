@@ -69,6 +69,7 @@ it.each([
   ['Καλοχώρι', 'kalo chori'],
   ['Kafeneio 1912', '1912'],
   ['Straße', 'strasse'],
+  ['Α\u03d5ράτα', 'afr'],
   ['Café\u00a0Kir\u00adkor', 'kirkor cafe'],
   ['Таверна', 'тав'],
 ])('finds "%s" by "%s"', (text, query) => {
@@ -87,6 +88,14 @@ it.each([
   const prefixes = Array.from(latin, (_, index) => latin.slice(0, index + 1));
 
   expect(prefixes.filter(prefix => search([greek], prefix).length === 0)).toEqual([]);
+});
+
+it.each([
+  ['Chersonissos', 'Λιμένας Χερσονήσου'],
+  ['Χανίων', 'Χανιά'],
+  ['snails', 'Snail stew'],
+])('lists another form of "%s" after the exact one', (query, inflectedText) => {
+  expect(search([inflectedText, query], query)).toEqual([query, inflectedText]);
 });
 
 describe('a typo', () => {
@@ -114,6 +123,8 @@ it.each([
   ['Ζάκρος', 'tsa'],
   ['Ξενία', 'hen'],
   ['Beef', 've'],
+  ['Veranda', 'beer'],
+  ['The Sailor', 'thai'],
   ['Pita', 'pizza'],
   ['Σίσι', 'sushi'],
   ['Taverna', 'tha'],

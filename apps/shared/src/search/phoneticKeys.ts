@@ -3,7 +3,11 @@ import { splitWords, type SpelledWord } from './spelling';
 
 /** Beyond this many keys, the remaining letters of a word get only their usual sound. */
 const MAX_KEY_COUNT = 48;
-const REPEATED_LETTER = /([a-z])\1+/g;
+/** "ee" stays, because Greek hardly has it and "beer" must not become a prefix of "Veranda". */
+const REPEATED_LETTER = /([a-df-z])\1+/g;
+/** Greek case and number endings, and the English plural. */
+const ENDING = /(?:ous?|on|[aeio]?s|[aeio])$/;
+const MIN_STEM_LENGTH = 4;
 
 /** Group n + 1 is the pattern of rule n. */
 const ANY_RULE = new RegExp(PHONETIC_RULES.map(({ pattern }) => `(${pattern.source})`).join('|'), 'g');
@@ -32,6 +36,12 @@ export function getPhoneticKeys({ spelling, isGreek }: SpelledWord): string[] {
   const wordKeys = keys.map(key => (key + ending).replace(REPEATED_LETTER, '$1'));
   const greekName = EXONYMS.get(spelling);
   return greekName ? [greekName, ...wordKeys] : wordKeys;
+}
+
+/** Returns what the forms of a word share, as in Χερσόνησος and Χερσονήσου, or undefined for a short word. */
+export function getStem(phoneticKey: string): string | undefined {
+  const stem = phoneticKey.replace(ENDING, '');
+  return stem.length >= MIN_STEM_LENGTH ? stem : undefined;
 }
 
 /** Returns the usual phonetic key of each word, separated by spaces: "Ο Μύλος" and "o milos" give "o milos". */

@@ -30,7 +30,7 @@ export const PHONETIC_RULES: PhoneticRule[] = [
   { pattern: /[eo]i|y/, sounds: ['i'] },
   { pattern: /ai/, sounds: ['e'] },
   { pattern: /ae/, sounds: ['ae'], latinSounds: ['e'] },
-  { pattern: /ee/, sounds: ['e'], latinSounds: ['i'] },
+  { pattern: /ee/, sounds: ['ee'], latinSounds: ['i'] },
   { pattern: /oo(?![uy])/, sounds: ['o'], latinSounds: ['ou'] },
   { pattern: /u/, sounds: ['ou', 'i'] },
   { pattern: /w/, sounds: ['v', 'o'] },

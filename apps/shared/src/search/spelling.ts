@@ -26,8 +26,7 @@ const LATIN_BY_LETTER: Record<string, string> = {
   ψ: 'ps',
   ω: 'o',
   ου: 'ou',
-  // Letters that Unicode does not decompose. The first is the micro sign, which some files use for μ.
-  '\u00b5': 'm',
+  // Letters that Unicode does not decompose.
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -77,7 +76,7 @@ function spellWord(word: string): SpelledWord {
 export function splitWords(text: string): SpelledWord[] {
   const plainText = text
     .replace(APOSTROPHES, '')
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(ACCENTS_AND_INVISIBLE_CHARACTERS, '');
   return plainText.match(WORD)?.map(spellWord) ?? [];
 }

@@ -67,6 +67,8 @@ export function findEntries<T>(index: TextIndex<T>, { words, maxTypoCount }: Que
   for (const typedWord of words) {
     const qualities = new Map<StoredWord<Entry<T>>, number>();
     findWords(index.vocabulary, typedWord, maxTypoCount, (word, quality) => {
+      // "Thai" sounds like "the" in Greek, and such a word is in too many names to match by sound.
+      if (isStopWord(word.spelling) && !word.spelling.startsWith(typedWord.spelling)) return;
       if (quality > (qualities.get(word) ?? 0)) qualities.set(word, quality);
     });
     if (qualities.size === 0) return [];

@@ -1,11 +1,13 @@
-import { getPhoneticKeys } from './phoneticKeys';
+import { getPhoneticKeys, getStem } from './phoneticKeys';
 import type { SpelledWord } from './spelling';
+import { countRemainingLetters } from './typos';
 
 /** How well a typed word matches a stored one. Higher is better. */
 export const MATCH_QUALITY = {
   typoPrefix: 1,
   typo: 2,
   phoneticPrefix: 3,
+  inflection: 3,
   prefix: 4,
   phonetic: 5,
   exact: 6,
@@ -13,6 +15,7 @@ export const MATCH_QUALITY = {
 
 /** A short prefix of an unusual reading is mostly noise: "ve" is not the start of "beef". */
 const MIN_UNUSUAL_PREFIX_LENGTH = 3;
+const MAX_KEY_COUNT_WITH_TYPOS = 4;
 /** The shortest typed text that may contain each kind of typo. */
 const MIN_LENGTH_FOR = { typo: 4, typoInPrefix: 5, typoInInitial: 5, typoInPhoneticKey: 6, twoTypos: 8 };
 
@@ -31,6 +34,7 @@ interface Term<T> {
 
 export interface Vocabulary<T> {
   wordsBySpelling: Map<string, StoredWord<T>>;
+  wordsByStem: Map<string, StoredWord<T>[]>;
   termsByInitial: Map<string, Term<T>[]>;
 }
 
@@ -40,7 +44,13 @@ export type MaxTypoCount = 0 | 1 | 2;
 type MatchHandler<T> = (word: StoredWord<T>, quality: number) => void;
 
 export function createVocabulary<T>(): Vocabulary<T> {
-  return { wordsBySpelling: new Map(), termsByInitial: new Map() };
+  return { wordsBySpelling: new Map(), wordsByStem: new Map(), termsByInitial: new Map() };
+}
+
+function appendValue<V>(valuesByKey: Map<string, V[]>, key: string, value: V): void {
+  const values = valuesByKey.get(key);
+  if (values) values.push(value);
+  else valuesByKey.set(key, [value]);
 }
 
 /** Returns the stored word with this spelling, and adds it if it is new. */
@@ -53,10 +63,14 @@ export function addWord<T>(vocabulary: Vocabulary<T>, spelledWord: SpelledWord):
   vocabulary.wordsBySpelling.set(spelling, word);
   const keys = getPhoneticKeys(spelledWord);
   for (const text of new Set([spelling, ...keys])) {
-    const terms = vocabulary.termsByInitial.get(text.charAt(0)) ?? [];
-    terms.push({ text, isUsual: text === spelling || text === keys[0], word });
-    vocabulary.termsByInitial.set(text.charAt(0), terms);
+    appendValue(vocabulary.termsByInitial, text.charAt(0), {
+      text,
+      isUsual: text === spelling || text === keys[0],
+      word,
+    });
   }
+  const stem = getStem(keys[0] ?? spelling);
+  if (stem) appendValue(vocabulary.wordsByStem, stem, word);
   return word;
 }
 
@@ -76,50 +90,24 @@ function findWithoutTypos<T>(
   const isStoredWord = spelling.length >= 3 && vocabulary.wordsBySpelling.has(spelling);
 
   for (const text of new Set([spelling, ...keys])) {
-    const matchesPrefixes = !isStoredWord || text === spelling || text === keys[0];
-    const matchesUnusualPrefixes = matchesPrefixes && text.length >= MIN_UNUSUAL_PREFIX_LENGTH;
+    const isUsual = text === spelling || text === keys[0];
+    const matchesPrefixes = !isStoredWord || text === spelling || (isUsual && text.length > 3);
+    const matchesUnusualPrefixes = matchesPrefixes && isUsual && text.length >= MIN_UNUSUAL_PREFIX_LENGTH;
     for (const term of vocabulary.termsByInitial.get(text.charAt(0)) ?? []) {
       if (!term.text.startsWith(text)) continue;
       if (term.text === text || (term.isUsual ? matchesPrefixes : matchesUnusualPrefixes)) {
         onMatch(term.word, getQuality(term, text, spelling));
       }
     }
+    for (const word of vocabulary.wordsByStem.get(getStem(text) ?? '') ?? [])
+      onMatch(word, MATCH_QUALITY.inflection);
   }
-}
-
-/**
- * Returns how many letters of `term` follow the prefix that `typed` matches with at most `typoCount` replaced,
- * extra, missing or swapped letters, or Infinity when it matches none.
- */
-function countRemainingLetters(
-  typed: string,
-  term: string,
-  typoCount: number,
-  typedStart: number,
-  termStart: number,
-): number {
-  let i = typedStart;
-  let j = termStart;
-  while (i < typed.length && typed[i] === term[j]) {
-    i += 1;
-    j += 1;
-  }
-  if (i >= typed.length) return Math.max(0, term.length - j - typoCount);
-  if (typoCount === 0) return Infinity;
-
-  const isSwap = typed[i] === term[j + 1] && typed[i + 1] === term[j];
-  return Math.min(
-    countRemainingLetters(typed, term, typoCount - 1, i + 1, j + 1),
-    countRemainingLetters(typed, term, typoCount - 1, i + 1, j),
-    countRemainingLetters(typed, term, typoCount - 1, i, j + 1),
-    isSwap ? countRemainingLetters(typed, term, typoCount - 1, i + 2, j + 2) : Infinity,
-  );
 }
 
 function findWithTypos<T>(terms: Term<T>[], text: string, typoCount: number, onMatch: MatchHandler<T>): void {
   for (const term of terms) {
     if (term.text.length < text.length - typoCount) continue;
-    const remainingCount = countRemainingLetters(text, term.text, typoCount, 0, 0);
+    const remainingCount = countRemainingLetters(text, term.text, typoCount);
     if (remainingCount === 0) onMatch(term.word, MATCH_QUALITY.typo);
     else if (remainingCount < Infinity && text.length >= MIN_LENGTH_FOR.typoInPrefix)
       onMatch(term.word, MATCH_QUALITY.typoPrefix);
@@ -139,7 +127,7 @@ export function findWords<T>(
   if (maxTypoCount === 0 || spelling.length < MIN_LENGTH_FOR.typo || /^\d+$/.test(spelling)) return;
 
   const longKeys = keys.filter(key => key.length >= MIN_LENGTH_FOR.typoInPhoneticKey);
-  for (const text of new Set([spelling, ...longKeys.slice(0, 4)])) {
+  for (const text of new Set([spelling, ...longKeys.slice(0, MAX_KEY_COUNT_WITH_TYPOS)])) {
     const typoCount = text.length >= MIN_LENGTH_FOR.twoTypos && text === keys[0] ? maxTypoCount : 1;
     findWithTypos(vocabulary.termsByInitial.get(text.charAt(0)) ?? [], text, typoCount, onMatch);
   }
