@@ -1,3 +1,52 @@
-import { createSlice } from '@reduxjs/toolkit';
+import type { ReviewInput } from '@kerasma/shared';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { dinerDataDeleted } from './dinerDataDeleted';
 
-export const reviewsSlice = createSlice({ name: 'reviews', initialState: {}, reducers: {} });
+export interface HiddenAuthor {
+  authorId: string;
+  authorName: string;
+}
+
+interface ReviewsState {
+  /** The name on this diner's last review. */
+  authorName: string;
+  /** A `rating` of 0 means that no star is chosen. */
+  draftsByRestaurantId: Record<string, ReviewInput>;
+  hiddenAuthors: HiddenAuthor[];
+  flaggedReviewIds: string[];
+}
+
+const initialState: ReviewsState = {
+  authorName: '',
+  draftsByRestaurantId: {},
+  hiddenAuthors: [],
+  flaggedReviewIds: [],
+};
+
+export const reviewsSlice = createSlice({
+  name: 'reviews',
+  initialState,
+  reducers: {
+    reviewDraftSaved(state, { payload }: PayloadAction<{ restaurantId: string; draft: ReviewInput }>) {
+      state.draftsByRestaurantId[payload.restaurantId] = payload.draft;
+    },
+    reviewDraftDiscarded(state, { payload: restaurantId }: PayloadAction<string>) {
+      delete state.draftsByRestaurantId[restaurantId];
+    },
+    authorHidden(state, { payload: author }: PayloadAction<HiddenAuthor>) {
+      state.hiddenAuthors = [
+        author,
+        ...state.hiddenAuthors.filter(({ authorId }) => authorId !== author.authorId),
+      ];
+    },
+    authorShown(state, { payload: shownId }: PayloadAction<string>) {
+      state.hiddenAuthors = state.hiddenAuthors.filter(({ authorId }) => authorId !== shownId);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(dinerDataDeleted, state => ({ ...initialState, hiddenAuthors: state.hiddenAuthors })),
+  selectors: { selectHiddenAuthors: state => state.hiddenAuthors },
+});
+
+export const { reviewDraftSaved, reviewDraftDiscarded, authorHidden, authorShown } = reviewsSlice.actions;
+export const { selectHiddenAuthors } = reviewsSlice.selectors;
