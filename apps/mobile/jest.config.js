@@ -4,14 +4,15 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@d11',
-  '@formatjs',
   '@fortawesome/react-native-fontawesome',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'immer',
+  'kdbush',
   'react-error-boundary',
   'react-redux',
   'standard-navigation',
+  'supercluster',
   'uuid',
 ];
 

@@ -8,12 +8,15 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;
   isSelected?: boolean;
   icon?: IconName;
+  /** Adds a cross after the label. */
+  isRemovable?: boolean;
   role?: 'checkbox' | 'radio' | 'button';
 }
 
 export function Chip({
   label,
   isSelected = false,
+  isRemovable = false,
   icon,
   role = 'checkbox',
   style,
@@ -34,6 +37,7 @@ export function Chip({
       <AppText variant={isSelected ? 'labelStrong' : 'label'} color={color} style={styles.label}>
         {label}
       </AppText>
+      {isRemovable && <Icon name="close" size={11} color={color} />}
     </Touchable>
   );
 }

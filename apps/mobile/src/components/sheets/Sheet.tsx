@@ -16,12 +16,21 @@ interface SheetProps {
   title: string;
   /** Leaves the title to screen readers, and the screen behind undimmed. For the map's preview. */
   isCompact?: boolean;
+  /** Leaves scrolling and margins to the children. */
+  hasOwnList?: boolean;
   /** Stays in view while the body scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ controller, title, isCompact = false, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  controller,
+  title,
+  isCompact = false,
+  hasOwnList = false,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -70,12 +79,16 @@ export function Sheet({ controller, title, isCompact = false, footer, children }
             />
           </View>
         )}
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.body}>
-          {/* Claiming the touch keeps the modal's swipe from blocking the scroll. */}
-          <View onStartShouldSetResponder={() => true} style={styles.content}>
-            {children}
-          </View>
-        </ScrollView>
+        {hasOwnList ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.body}>
+            {/* Claiming the touch keeps the modal's swipe from blocking the scroll. */}
+            <View onStartShouldSetResponder={() => true} style={styles.content}>
+              {children}
+            </View>
+          </ScrollView>
+        )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Modal>

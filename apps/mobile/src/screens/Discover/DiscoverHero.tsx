@@ -53,7 +53,12 @@ export function DiscoverHero({ children, onLayout }: Pick<ViewProps, 'children' 
 }
 
 const useStyles = createThemedStyles(colors => ({
-  hero: { paddingBottom: 18, paddingHorizontal: SCREEN_MARGIN, backgroundColor: colors.black },
+  hero: {
+    minHeight: 240,
+    paddingBottom: 18,
+    paddingHorizontal: SCREEN_MARGIN,
+    backgroundColor: colors.black,
+  },
   header: {
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',

@@ -9,10 +9,6 @@ import { NativeMap } from './NativeMap';
 
 const mockAnimateToRegion = jest.fn();
 
-// The same library in its UMD build, because Jest does not transpile its ES module.
-jest.mock('supercluster', () =>
-  jest.requireActual('../../../../../../node_modules/supercluster/dist/supercluster'),
-);
 jest.mock('react-native-config', () => ({}));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');

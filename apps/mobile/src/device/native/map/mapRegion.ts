@@ -1,4 +1,3 @@
-import type { Coordinates } from '@kerasma/shared';
 import type { Region } from 'react-native-maps';
 import type { MapBounds } from '../../DeviceComponents';
 
@@ -7,17 +6,6 @@ const REGION_PADDING_FACTOR = 1.3;
 const SINGLE_POINT_DELTA_DEGREES = 0.005;
 // About 30 m. Closer pins still overlap at the map's highest zoom.
 const MIN_SPLITTABLE_DEGREES = 0.0003;
-
-export function getBounds(positions: Coordinates[]): MapBounds {
-  const latitudes = positions.map(position => position.lat);
-  const longitudes = positions.map(position => position.lng);
-  return {
-    south: Math.min(...latitudes),
-    west: Math.min(...longitudes),
-    north: Math.max(...latitudes),
-    east: Math.max(...longitudes),
-  };
-}
 
 export function isSplittable({ south, west, north, east }: MapBounds): boolean {
   return Math.max(north - south, east - west) > MIN_SPLITTABLE_DEGREES;

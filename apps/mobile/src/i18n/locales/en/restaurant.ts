@@ -2,7 +2,8 @@ export const restaurant = {
   count_one: '{{count, number}} restaurant',
   count_other: '{{count, number}} restaurants',
   distance: { m: '{{value}} m', km: '{{value}} km' },
-  priceLevel: { 1: 'Inexpensive', 2: 'Moderate', 3: 'Upmarket', 4: 'Fine dining' },
+  // prettier-ignore
+  priceLevel: { '1': 'Inexpensive', '2': 'Moderate', '3': 'Upmarket', '4': 'Fine dining' },
   status: {
     open: 'Open',
     until: 'until {{time}}',
