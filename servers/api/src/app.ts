@@ -3,12 +3,13 @@ import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import type { Config } from './config';
 import { registerApiReference } from './plugins/apiReference';
 import { handleError, handleUnknownRoute } from './plugins/errorHandler';
 import { registerRateLimit } from './plugins/rateLimit';
+import { logRequest } from './plugins/requestLog';
 import { registerValidation } from './plugins/validation';
 import { appLinksRoutes } from './routes/appLinks.routes';
 import { catalogRoutes } from './routes/catalog.routes';
@@ -54,10 +55,13 @@ export async function buildApp({
   const app: FastifyInstance = Fastify({
     https: tls ? { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) } : null,
     logger: { level: config.logLevel },
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
+    // A request on an open connection is still served during shutdown.
+    return503OnClosing: false,
     frameworkErrors: handleError,
   });
   app.decorate('config', config);
@@ -65,6 +69,7 @@ export async function buildApp({
   app.decorate('getNow', getNow);
   app.decorate('getCatalog', createCatalogCache(pool));
 
+  app.addHook('onResponse', logRequest);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   registerValidation(app);

@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import { envSchema } from 'env-schema';
 import { Type, type Static } from 'typebox';
 
-const HttpUrlSchema = Type.String({ pattern: '^https?://[^\\s/?#]+(/[^\\s?#]*)?$' });
 const FINGERPRINT_PATTERN = '([0-9A-F]{2}:){31}[0-9A-F]{2}';
 
 /** Every setting is described in .env.example. */
@@ -11,7 +10,7 @@ const EnvironmentSchema = Type.Object({
   DATABASE_POOL_SIZE: Type.Integer({ minimum: 1, default: 10 }),
   HOST: Type.String({ default: '127.0.0.1' }),
   PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 4000 }),
-  PUBLIC_URL: Type.Optional(HttpUrlSchema),
+  PUBLIC_URL: Type.Optional(Type.String({ pattern: '^https?://[^\\s/?#]+/?$' })),
   TLS_CERT_FILE: Type.Optional(Type.String()),
   TLS_KEY_FILE: Type.Optional(Type.String()),
   TRUSTED_PROXIES: Type.Optional(Type.String()),
@@ -20,7 +19,7 @@ const EnvironmentSchema = Type.Object({
   LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], { default: 'info' }),
   PUBLISHER_NAME: Type.Optional(Type.String()),
   PUBLISHER_EMAIL: Type.Optional(Type.String({ pattern: '^[^\\s@]+@[^\\s@]+$' })),
-  PUBLISHER_WEBSITE: Type.Optional(HttpUrlSchema),
+  PUBLISHER_WEBSITE: Type.Optional(Type.String({ pattern: '^https?://\\S+$' })),
   APPLE_TEAM_ID: Type.Optional(Type.String({ pattern: '^[A-Z0-9]{10}$' })),
   ANDROID_CERT_FINGERPRINTS: Type.Optional(
     Type.String({ pattern: `^${FINGERPRINT_PATTERN}(,${FINGERPRINT_PATTERN})*$` }),
@@ -69,7 +68,7 @@ export function loadConfig(env: NodeJS.ProcessEnv = readEnvironment()): Config {
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
-    publicUrl: settings.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://localhost:${settings.PORT}`,
+    publicUrl: settings.PUBLIC_URL?.replace(/\/$/, '') ?? `http://localhost:${settings.PORT}`,
     tls: certFile && keyFile ? { certFile, keyFile } : undefined,
     trustedProxies: settings.TRUSTED_PROXIES,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,

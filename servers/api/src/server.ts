@@ -7,6 +7,7 @@ import { deleteExpiredData } from './services/cleanup.service';
 
 const CLEANUP_INTERVAL_MS = 60 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 function scheduleCleanup(app: FastifyInstance): void {
   function runCleanup(): void {
@@ -25,6 +26,8 @@ async function shutDown(app: FastifyInstance, signal: string): Promise<void> {
     app.log.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
+  // close() ends only the connections that are idle now. The others would stay alive after their response.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   await app.close();
 }
 

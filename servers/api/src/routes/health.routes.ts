@@ -7,7 +7,6 @@ export const healthRoutes: FastifyPluginAsyncTypebox = async app => {
     '/health',
     {
       config: { rateLimit: false },
-      logLevel: 'warn',
       schema: {
         tags: ['Operations'],
         summary: 'Check that the database answers',
