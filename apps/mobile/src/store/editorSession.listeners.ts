@@ -1,9 +1,10 @@
-import { EDITOR_TOKEN_KEY } from './session.slice';
-import { storageFailed } from './deviceStatus.slice';
+import { api } from '../api/api';
+import { appStateChanged, storageFailed } from './deviceStatus.slice';
+import { EDITOR_TOKEN_KEY, editorSignedIn } from './session.slice';
 import type { StartAppListening } from './store';
 
-/** Mirrors the editor's token to the keychain. */
 export function addEditorSessionListeners(startListening: StartAppListening): void {
+  // Mirrors the editor's token to the keychain.
   startListening({
     predicate: (_action, state, previous) => state.session.editorToken !== previous.session.editorToken,
     async effect(_action, { dispatch, getState, extra }) {
@@ -13,6 +14,28 @@ export function addEditorSessionListeners(startListening: StartAppListening): vo
         ? secureStorage.setItem(EDITOR_TOKEN_KEY, token)
         : secureStorage.removeItem(EDITOR_TOKEN_KEY);
       await write.catch(() => dispatch(storageFailed()));
+    },
+  });
+
+  // Repeats the queries that got 401 while the session was expired.
+  startListening({
+    actionCreator: editorSignedIn,
+    effect(_action, { dispatch }) {
+      dispatch(
+        api.util.invalidateTags([
+          'EditorRestaurants',
+          'EditorSuggestions',
+          'FlaggedReviews',
+          'BlockedAuthors',
+        ]),
+      );
+    },
+  });
+
+  startListening({
+    actionCreator: appStateChanged,
+    effect({ payload: isInForeground }, { dispatch }) {
+      if (isInForeground) dispatch(api.util.invalidateTags(['EditorSuggestions', 'FlaggedReviews']));
     },
   });
 }

@@ -26,14 +26,22 @@ export const sessionSlice = createSlice({
       state.editorToken = null;
       state.isEditorSessionExpired = false;
     },
-    editorSessionExpired(state, { payload: refusedToken }: PayloadAction<string>) {
+    editorSessionExpired(state, { payload: refusedToken }: PayloadAction<string | null>) {
       if (state.editorToken !== refusedToken) return;
       state.editorToken = null;
       state.isEditorSessionExpired = true;
     },
+    editorSignInDismissed(state) {
+      state.isEditorSessionExpired = false;
+    },
   },
-  selectors: { selectIsEditor: state => state.editorToken !== null },
+  selectors: {
+    /** Stays true while the session is expired, so that the editor's screens keep their state under the sign-in screen. */
+    selectIsEditor: state => state.editorToken !== null || state.isEditorSessionExpired,
+    selectIsEditorSessionExpired: state => state.isEditorSessionExpired,
+  },
 });
 
-export const { sessionLoaded, editorSignedIn, editorSignedOut, editorSessionExpired } = sessionSlice.actions;
-export const { selectIsEditor } = sessionSlice.selectors;
+export const { sessionLoaded, editorSignedIn, editorSignedOut, editorSessionExpired, editorSignInDismissed } =
+  sessionSlice.actions;
+export const { selectIsEditor, selectIsEditorSessionExpired } = sessionSlice.selectors;

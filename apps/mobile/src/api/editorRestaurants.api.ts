@@ -1,0 +1,26 @@
+import type { EditorRestaurantPage, RestaurantStatus } from '@kerasma/shared';
+import { api } from './api';
+
+const PAGE_SIZE = 100;
+
+export interface EditorRestaurantFilter {
+  status: RestaurantStatus | undefined;
+  query: string;
+}
+
+export const { useListEditorRestaurantsInfiniteQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    listEditorRestaurants: build.infiniteQuery<EditorRestaurantPage, EditorRestaurantFilter, number>({
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: (lastPage, _pages, lastOffset) =>
+          lastOffset + PAGE_SIZE < lastPage.total ? lastOffset + PAGE_SIZE : undefined,
+      },
+      query: ({ queryArg, pageParam }) => ({
+        url: '/editor/restaurants',
+        params: { ...queryArg, limit: PAGE_SIZE, offset: pageParam },
+      }),
+      providesTags: ['EditorRestaurants'],
+    }),
+  }),
+});

@@ -1,0 +1,83 @@
+import type { EditorRestaurantSummary, RestaurantStatus } from '@kerasma/shared';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Badge } from '../../../components/feedback/Badge';
+import type { Tone } from '../../../components/feedback/tones';
+import { Photo } from '../../../components/Photo';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { RADII, SCREEN_MARGIN, SPACING } from '../../../theme';
+import { describeMissingFields } from './describeMissingFields';
+
+export const THUMBNAIL_SIZE = 56;
+
+const STATUS_TONES: Record<RestaurantStatus, Tone> = {
+  published: 'success',
+  draft: 'warning',
+  unpublished: 'neutral',
+};
+
+interface EditorRestaurantRowProps {
+  restaurant: EditorRestaurantSummary;
+  onPress: (restaurantId: string) => void;
+}
+
+export const EditorRestaurantRow = memo(function EditorRestaurantRow({
+  restaurant,
+  onPress,
+}: EditorRestaurantRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatName, formatLocality } = useFormatters();
+  const locality = formatLocality(restaurant);
+  const missingFieldsText = describeMissingFields(restaurant.missingFields, t);
+
+  return (
+    <Touchable onPress={() => onPress(restaurant.id)} style={styles.row}>
+      <Photo url={restaurant.coverPhotoUrl} size="thumbnail" style={styles.photo} />
+      <View style={styles.details}>
+        <View style={styles.texts}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {formatName(restaurant)}
+          </AppText>
+          {!!locality && (
+            <AppText variant="caption" color="textMuted">
+              {locality}
+            </AppText>
+          )}
+          {!!missingFieldsText && (
+            <AppText variant="caption" color="warning">
+              {missingFieldsText}
+            </AppText>
+          )}
+        </View>
+        <Badge
+          label={t(`editor.restaurants.statuses.${restaurant.status}`)}
+          tone={STATUS_TONES[restaurant.status]}
+        />
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  photo: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.input },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  // Below this width the status badge wraps under the texts.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 1 },
+});
