@@ -17,6 +17,7 @@ export function SettingsProvider({ children }: { children: ReactNode }): ReactEl
     settings.language === 'system' ? findLanguage(system.getPreferredLanguages()) : settings.language;
   const [i18n] = useState(() => createI18n(language));
 
+  useEffect(() => system.setAppearance(settings.appearance), [system, settings.appearance]);
   useEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
   }, [i18n, language]);

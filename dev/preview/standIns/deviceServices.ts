@@ -40,6 +40,9 @@ export const deviceServices: DeviceServices = {
     appVersion: version,
     getPreferredLanguages: () => navigator.languages.map(tag => new Intl.Locale(tag).language),
     hideLaunchScreen: async () => void document.body.setAttribute('data-launched', ''),
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
   },
   components: { Map: IslandMap, CachedImage, ImageViewer, Blur, DateTimePicker },
 };

@@ -14,6 +14,8 @@ export interface ApiRequest {
   headers?: Record<string, string>;
   /** Receives the uploaded fraction of `body`, from 0 to 1. */
   onUploadProgress?: (fraction: number) => void;
+  /** Replaces the timeout once `body` is uploaded, for a request that the server takes long to process. */
+  processingTimeoutMs?: number;
 }
 
 export type ApiResult<T> = { data: T; error?: undefined } | { data?: undefined; error: ApiFailure };
@@ -26,14 +28,19 @@ export interface ApiClient {
 export function createApiClient(baseUrl: string): ApiClient {
   const http = axios.create({ baseURL: baseUrl, paramsSerializer: { indexes: null }, validateStatus: null });
 
-  async function send<T>({ body, onUploadProgress, ...request }: ApiRequest): Promise<ApiResult<T>> {
+  async function send<T>({
+    body,
+    onUploadProgress,
+    processingTimeoutMs = REQUEST_TIMEOUT_MS,
+    ...request
+  }: ApiRequest): Promise<ApiResult<T>> {
     // axios's own timeout covers the whole request. This one restarts on upload progress.
     const timeout = new AbortController();
     let timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
 
     function reportProgress({ progress = 0 }: { progress?: number }): void {
       clearTimeout(timer);
-      timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+      timer = setTimeout(() => timeout.abort(), progress < 1 ? REQUEST_TIMEOUT_MS : processingTimeoutMs);
       onUploadProgress?.(progress);
     }
 

@@ -1,5 +1,5 @@
 import type { AccelerationSample, Coordinates } from '@kerasma/shared';
-import type { DeviceComponents } from './DeviceComponents';
+import type { ColorScheme, DeviceComponents } from './DeviceComponents';
 
 export type Unsubscribe = () => void;
 
@@ -97,6 +97,8 @@ export interface SystemService {
   /** ISO 639-1 codes, most preferred first. */
   getPreferredLanguages(): string[];
   hideLaunchScreen(): Promise<void>;
+  /** Applies the theme to system views, such as dialogs and the navigation bar. */
+  setAppearance(appearance: ColorScheme | 'system'): void;
 }
 
 /** Everything that only a phone has. The entry point passes an implementation to App. */

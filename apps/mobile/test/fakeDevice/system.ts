@@ -74,6 +74,11 @@ export class FakeSystem implements SystemService {
   appVersion = '1.0.0';
   preferredLanguages = ['en'];
   isLaunchScreenVisible = true;
+  appearance = 'system';
+
+  setAppearance = (appearance: string) => {
+    this.appearance = appearance;
+  };
 
   getPreferredLanguages = () => this.preferredLanguages;
 

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { system } from './system';
 
@@ -6,6 +7,14 @@ jest.mock('react-native-localize', () => jest.requireActual('react-native-locali
 
 it('lists language codes without their regions, in order of preference', () => {
   expect(system.getPreferredLanguages()).toEqual(['en', 'fr']);
+});
+
+it('returns system views to the theme of the phone', () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  system.setAppearance('system');
+
+  expect(setColorScheme).toHaveBeenCalledWith('unspecified');
 });
 
 it('fades the launch screen out', async () => {
