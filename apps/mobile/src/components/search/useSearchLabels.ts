@@ -7,7 +7,7 @@ import {
   type FilterCriterion,
 } from '@kerasma/shared';
 import { useTranslation } from 'react-i18next';
-import { formatPriceLevel } from '../../i18n/formatters';
+import { formatPriceLevel, joinTextParts } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useLanguage } from '../../i18n/useLanguage';
 import { selectCatalogIndex } from '../../store/catalog/catalog.selectors';
@@ -16,6 +16,8 @@ import { useAppSelector } from '../../store/hooks';
 
 interface SearchLabels {
   formatArea: (summary: AreaSummary) => string;
+  /** "Chania · 12 restaurants" */
+  formatAreaDetails: (summary: AreaSummary) => string;
   /** "Today", "Tomorrow" or "Sat 15 May", with the year when it is not the current one. */
   formatDay: (date: string) => string;
   formatCriterion: (criterion: FilterCriterion) => string;
@@ -30,6 +32,10 @@ export function useSearchLabels(): SearchLabels {
 
   function formatArea({ area, areaGreek }: AreaSummary): string {
     return getLocalizedText(language, area, areaGreek);
+  }
+
+  function formatAreaDetails({ region, restaurantCount }: AreaSummary): string {
+    return joinTextParts([t(`regions.${region}`), t('restaurant.count', { count: restaurantCount })]);
   }
 
   function formatDay(date: string): string {
@@ -65,5 +71,5 @@ export function useSearchLabels(): SearchLabels {
     }
   }
 
-  return { formatArea, formatDay, formatCriterion };
+  return { formatArea, formatAreaDetails, formatDay, formatCriterion };
 }

@@ -1,8 +1,9 @@
 import { REGIONS, type Region } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { BackgroundImage } from '../../components/BackgroundImage';
 import { Touchable } from '../../components/controls/Touchable';
 import { PhotoScrim } from '../../components/PhotoScrim';
 import { REGION_IMAGES } from '../../components/regionImages';
@@ -16,7 +17,7 @@ export function RegionTiles({ onSelect }: { onSelect: (region: Region) => void }
     <View style={styles.grid}>
       {REGIONS.map(region => (
         <Touchable key={region} onPress={() => onSelect(region)} style={styles.tile}>
-          <Image aria-hidden source={REGION_IMAGES[region]} style={styles.image} />
+          <BackgroundImage source={REGION_IMAGES[region]} />
           <PhotoScrim edge="bottom" height="60%" />
           <AppText
             variant="rowTitle"
@@ -50,6 +51,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.black,
   },
-  image: { position: 'absolute', width: '100%', height: '100%' },
   name: { margin: SPACING.md },
 }));

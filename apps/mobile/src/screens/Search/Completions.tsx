@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/controls/ListRow';
-import { useSearchLabels } from '../../components/search/useSearchLabels';
-import { joinTextParts } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectCatalogIndex, selectSyncedVoteCounts } from '../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme';
+import { AreaSection } from './AreaSection';
 import { RestaurantCompletion } from './RestaurantCompletion';
 import { RowSection } from './RowSection';
 import type { SearchActions } from './useSearchActions';
@@ -22,7 +21,6 @@ interface CompletionsProps {
 export const Completions = memo(function Completions({ text, actions }: CompletionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatName } = useFormatters();
-  const { formatArea } = useSearchLabels();
   const catalogIndex = useAppSelector(selectCatalogIndex);
   const voteCountsById = useAppSelector(selectSyncedVoteCounts);
   const { restaurants, areas, dishes } = useMemo(
@@ -47,20 +45,7 @@ export const Completions = memo(function Completions({ text, actions }: Completi
   }
   return (
     <>
-      <RowSection title={t('search.completions.areas')}>
-        {areas.map(summary => (
-          <ListRow
-            key={`${summary.region}/${summary.area}`}
-            icon="pin"
-            label={formatArea(summary)}
-            description={joinTextParts([
-              t(`regions.${summary.region}`),
-              t('restaurant.count', { count: summary.restaurantCount }),
-            ])}
-            onPress={() => actions.searchArea(summary, formatArea(summary))}
-          />
-        ))}
-      </RowSection>
+      <AreaSection title={t('search.completions.areas')} areas={areas} onSelect={actions.searchArea} />
       <RowSection title={t('search.completions.restaurants')}>
         {restaurants.map(restaurant => (
           <RestaurantCompletion

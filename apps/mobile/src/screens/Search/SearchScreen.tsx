@@ -19,7 +19,7 @@ import { selectRestaurants } from '../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../store/hooks';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
 import { Completions } from './Completions';
-import { RecentSearches } from './RecentSearches';
+import { SearchShortcuts } from './SearchShortcuts';
 import { SearchSkeleton } from './SearchSkeleton';
 import { useIsTextIndexBuilt } from './useIsTextIndexBuilt';
 import { useResultCount } from './useResultCount';
@@ -41,7 +41,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   function renderContent(): ReactElement {
     const text = deferredFilter.query.trim();
     if (!isTyping) return <FilterControls filter={filter} onFilterChange={onFilterChange} />;
-    if (!text) return <RecentSearches onSelect={actions.searchText} />;
+    if (!text) return <SearchShortcuts actions={actions} />;
     if (!isTextIndexBuilt) return <ListSkeleton rowCount={3} thumbnailSize={44} />;
     return <Completions text={text} actions={actions} />;
   }

@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { joinTextParts } from '../../../i18n/formatters';
 import { selectCatalogIndex } from '../../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { SCREEN_MARGIN, SPACING } from '../../../theme';
@@ -26,7 +25,7 @@ interface AreaPickerProps {
 /** Lists the areas of the selected regions, those with most restaurants first. */
 export function AreaPicker({ filter, allAreasLabel, onSelect }: AreaPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatArea } = useSearchLabels();
+  const { formatArea, formatAreaDetails } = useSearchLabels();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const catalogIndex = useAppSelector(selectCatalogIndex);
   const [text, setText] = useState('');
@@ -68,10 +67,7 @@ export function AreaPicker({ filter, allAreasLabel, onSelect }: AreaPickerProps)
         renderItem={({ item: summary }) => (
           <AreaRow
             label={formatArea(summary)}
-            description={joinTextParts([
-              t(`regions.${summary.region}`),
-              t('restaurant.count', { count: summary.restaurantCount }),
-            ])}
+            description={formatAreaDetails(summary)}
             isSelected={summary.area === filter.area && summary.region === filter.areaRegion}
             onPress={() => onSelect(summary)}
           />

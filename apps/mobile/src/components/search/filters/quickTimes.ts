@@ -5,9 +5,9 @@ const DINNER_TIME = '21:00';
 const MAX_QUICK_TIME_COUNT = 3;
 
 const QUICK_TIMES = [
-  { name: 'lunchToday', icon: 'sun', dayOffset: 0, time: LUNCH_TIME },
+  { name: 'lunchToday', icon: 'restaurant', dayOffset: 0, time: LUNCH_TIME },
   { name: 'tonight', icon: 'moon', dayOffset: 0, time: DINNER_TIME },
-  { name: 'lunchTomorrow', icon: 'sun', dayOffset: 1, time: LUNCH_TIME },
+  { name: 'lunchTomorrow', icon: 'restaurant', dayOffset: 1, time: LUNCH_TIME },
   { name: 'tomorrowNight', icon: 'moon', dayOffset: 1, time: DINNER_TIME },
 ] as const;
 

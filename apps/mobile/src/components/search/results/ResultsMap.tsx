@@ -1,10 +1,10 @@
 import type { Coordinates, IslandTime, SearchFilter, SearchResult } from '@kerasma/shared';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MapHandle, MapMarker, MapProps } from '../../../device/DeviceComponents';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
-import { getBounds } from '../../../device/native/map/mapRegion';
+import { getBounds } from '../../../device/mapBounds';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIslandPosition } from '../../../store/location.slice';
@@ -46,8 +46,11 @@ export function ResultsMap({ filter, results, statusTime }: ResultsMapProps): Re
   const markers = useResultMarkers(results, statusTime, selectedId);
   const bounds = useMemo(() => getBounds(results.map(result => result.restaurant)), [results]);
 
-  const fitResults = useEffectEvent(() => mapRef.current?.showBounds(bounds));
-  useEffect(() => fitResults(), [filter]);
+  const fittedFilterRef = useRef(filter);
+  useEffect(() => {
+    if (fittedFilterRef.current !== filter) mapRef.current?.showBounds(bounds);
+    fittedFilterRef.current = filter;
+  }, [filter, bounds]);
 
   function showPreview(restaurantIds: string[]): void {
     setPreviewResults(results.filter(result => restaurantIds.includes(result.restaurant.id)));

@@ -2,7 +2,6 @@ import type { IslandTime } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joinTextParts } from '../../../i18n/formatters';
 import { SCREEN_MARGIN, SPACING } from '../../../theme';
 import { Banner } from '../../feedback/Banner';
 import { OfflineBanner } from '../../feedback/OfflineBanner';
@@ -19,10 +18,7 @@ export function ResultsNotices({ statusTime }: { statusTime?: IslandTime }): Rea
         <Banner
           icon="clock"
           tone="accent"
-          title={joinTextParts([
-            formatDay(statusTime.date),
-            t('results.pickedTime.title', { time: statusTime.time }),
-          ])}
+          title={t('results.pickedTime.title', { day: formatDay(statusTime.date), time: statusTime.time })}
           message={t('results.pickedTime.message')}
           style={styles.banner}
         />

@@ -31,23 +31,17 @@ export function ResultsToolbar({
 }: ResultsToolbarProps): ReactElement {
   const { t } = useTranslation();
   const sortSheet = useSheet();
-  const countLabel = t('restaurant.count', { count: resultCount });
-  const sortLabel = t(`results.sorts.${sort}`);
   const sortOrders = SORT_ORDERS.filter(order => hasPosition || order !== 'distance');
 
   return (
     <View style={styles.toolbar}>
-      <Touchable
-        aria-label={`${countLabel}. ${t('results.sortButton', { sort: sortLabel })}`}
-        onPress={sortSheet.open}
-        style={styles.summary}
-      >
+      <Touchable accessibilityHint={t('results.sortHint')} onPress={sortSheet.open} style={styles.summary}>
         <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {countLabel}
+          {t('restaurant.count', { count: resultCount })}
         </AppText>
         <View style={styles.sort}>
           <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {sortLabel}
+            {t(`results.sorts.${sort}`)}
           </AppText>
           <Icon name="chevronDown" size={10} color="accent" />
         </View>

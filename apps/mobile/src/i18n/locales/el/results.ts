@@ -5,10 +5,10 @@ export const results: Translation<typeof english> = {
   title: 'Αποτελέσματα',
   views: { list: 'Λίστα', map: 'Χάρτης' },
   sortTitle: 'Ταξινόμηση',
-  sortButton: 'Ταξινόμηση: {{sort}}',
+  sortHint: 'Αλλάζει τη σειρά',
   sorts: { relevance: 'Πιο σχετικά', distance: 'Πιο κοντινά', name: 'Αλφαβητικά', likes: 'Πιο δημοφιλή' },
   withinRadius: 'Έως {{kilometers}} χλμ',
-  pickedTime: { title: 'Ανοιχτά στις {{time}}', message: 'Το ωράριο αφορά εκείνη την ώρα, όχι την τωρινή' },
+  pickedTime: { title: '{{day}} στις {{time}}', message: 'Βλέπετε τι είναι ανοιχτό τότε, όχι τώρα' },
   empty: {
     title: 'Κανένα εστιατόριο δεν ταιριάζει — χαλαρώστε τα φίλτρα',
     withoutCriterion_one: 'Χωρίς το «{{criterion}}» υπάρχει {{count, number}}.',

@@ -2,10 +2,10 @@ export const results = {
   title: 'Results',
   views: { list: 'List', map: 'Map' },
   sortTitle: 'Sort by',
-  sortButton: 'Sort by: {{sort}}',
+  sortHint: 'Changes the order',
   sorts: { relevance: 'Best match', distance: 'Nearest first', name: 'Name A–Z', likes: 'Most liked' },
   withinRadius: 'Within {{kilometers}} km',
-  pickedTime: { title: 'Open at {{time}}', message: 'Opening status is shown for that time, not for now' },
+  pickedTime: { title: '{{day}} at {{time}}', message: 'Showing what’s open then, not now' },
   empty: {
     title: 'No restaurants match — loosen your filters',
     withoutCriterion_one: 'Without “{{criterion}}” there is {{count, number}}.',

@@ -36,6 +36,7 @@ export const search = {
     none: 'No name, area or dish looks like that. Try fewer letters or another word.',
   },
   recent: { title: 'Recent searches', clear: 'Clear recent searches' },
+  largestAreas: 'Most to choose from',
   spellingTip: {
     title: 'Spell it any way you like',
     message: 'Chania, Hania and Χανιά all find the same town. Dishes work too: try octopus or htapodi.',
