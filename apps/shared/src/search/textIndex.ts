@@ -54,7 +54,10 @@ export function addEntry<T>(index: TextIndex<T>, value: T, texts: (string | unde
     let wordCount = 0;
     for (const tokenText of text.split(' ')) {
       const token = index.tokensByText.get(tokenText) ?? addToken(index, tokenText);
-      for (const word of token.words) word.values.push(entry);
+      for (const { values } of token.words) {
+        // A name often has the same spelling in both languages.
+        if (values[values.length - 1] !== entry) values.push(entry);
+      }
       wordCount += token.wordCount;
     }
     entry.wordCounts.push(wordCount);
