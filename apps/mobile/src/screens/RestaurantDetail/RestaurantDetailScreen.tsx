@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { Screen } from '../../components/layout/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectRestaurant } from '../../store/catalog/catalog.selectors';
+import { useAppSelector } from '../../store/hooks';
+import { MissingRestaurant } from './MissingRestaurant';
+import { RestaurantDetailView } from './RestaurantDetailView';
 
-export function RestaurantDetailScreen(): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title="RestaurantDetail" />
-    </Screen>
-  );
+export function RestaurantDetailScreen({ route }: ScreenProps<'RestaurantDetail'>): ReactElement {
+  const restaurantId = route.params.restaurantId.toLowerCase();
+  const restaurant = useAppSelector(state => selectRestaurant(state, restaurantId));
+
+  if (restaurant) return <RestaurantDetailView restaurant={restaurant} />;
+  return <MissingRestaurant restaurantId={restaurantId} />;
 }

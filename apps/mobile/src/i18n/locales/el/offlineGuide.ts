@@ -1,4 +1,42 @@
 import type { Translation } from '../../Translation';
 import type { offlineGuide as english } from '../en/offlineGuide';
 
-export const offlineGuide: Translation<typeof english> = {};
+export const offlineGuide: Translation<typeof english> = {
+  title: 'Οδηγός χωρίς σύνδεση',
+  size: { megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  text: {
+    title: 'Τα κείμενα είναι ήδη στο κινητό σας',
+    message_one: '{{count, number}} εστιατόριο, με ωράριο, μενού και οδηγίες.',
+    message_other: '{{count, number}} εστιατόρια, με ωράρια, μενού και οδηγίες.',
+    updated: 'Τελευταία ενημέρωση: {{day}}, {{time}}',
+    update: 'Ενημέρωση τώρα',
+  },
+  photosTitle: 'Προσθέστε τις φωτογραφίες',
+  photosMessage:
+    'Αποθηκεύστε μια περιοχή για να βλέπετε φωτογραφίες και καταλόγους χωρίς σήμα. Προτιμήστε Wi-Fi.',
+  favouritesNote: 'Οι φωτογραφίες των αγαπημένων σας αποθηκεύονται πάντα.',
+  offline: 'Οι φωτογραφίες θα κατεβούν μόλις βρείτε σήμα',
+  photoCount_one: '{{count, number}} φωτογραφία',
+  photoCount_other: '{{count, number}} φωτογραφίες',
+  noPhotos: 'Χωρίς εστιατόρια ακόμη',
+  saved: 'Αποθηκεύτηκε',
+  progress: '{{storedCount, number}} από {{photoCount, number}}',
+  progressLabel: 'Αποθήκευση σε εξέλιξη: {{region}}',
+  failure: {
+    network: 'Σε παύση. Θα συνεχίσει μόλις βρείτε σήμα.',
+    server: 'Σε παύση λόγω δικού μας προβλήματος.',
+    storage: 'Το κινητό γέμισε. Ελευθερώστε χώρο και συνεχίστε.',
+  },
+  actions: {
+    save: 'Αποθήκευση: {{region}}',
+    cancel: 'Ακύρωση αποθήκευσης: {{region}}',
+    resume: 'Συνέχιση αποθήκευσης: {{region}}',
+    remove: 'Αφαίρεση φωτογραφιών: {{region}}',
+  },
+  resume: 'Συνέχιση',
+  confirmRemoval: {
+    title: '{{region}}: να αφαιρεθούν οι φωτογραφίες;',
+    message: 'Τα εστιατόρια μένουν στον οδηγό και τα αγαπημένα σας κρατούν τις φωτογραφίες τους.',
+    confirm: 'Αφαίρεση φωτογραφιών',
+  },
+};

@@ -1,1 +1,38 @@
-export const offlineGuide = {} as const;
+export const offlineGuide = {
+  title: 'Save guide for offline',
+  size: { megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  text: {
+    title: 'The text is already on this phone',
+    message_one: '{{count, number}} restaurant, with hours, menu and directions.',
+    message_other: '{{count, number}} restaurants, with hours, menus and directions.',
+    updated: 'Last updated: {{day}}, {{time}}',
+    update: 'Update now',
+  },
+  photosTitle: 'Add the photos',
+  photosMessage: 'Save a region to see its photos and printed menus with no signal. Wi-Fi is best.',
+  favouritesNote: 'Photos of your favourites are always saved.',
+  offline: 'Photos download when you have a signal',
+  photoCount_one: '{{count, number}} photo',
+  photoCount_other: '{{count, number}} photos',
+  noPhotos: 'No restaurants yet',
+  saved: 'Saved',
+  progress: '{{storedCount, number}} of {{photoCount, number}} photos',
+  progressLabel: 'Saving {{region}}',
+  failure: {
+    network: 'Paused. It continues when you have a signal.',
+    server: 'Paused by a problem on our side.',
+    storage: 'This phone is full. Free some space, then resume.',
+  },
+  actions: {
+    save: 'Save {{region}}',
+    cancel: 'Cancel saving {{region}}',
+    resume: 'Resume saving {{region}}',
+    remove: 'Remove the photos of {{region}}',
+  },
+  resume: 'Resume',
+  confirmRemoval: {
+    title: 'Remove the photos of {{region}}?',
+    message: 'Its restaurants stay in the guide, and your favourites keep their photos.',
+    confirm: 'Remove photos',
+  },
+} as const;

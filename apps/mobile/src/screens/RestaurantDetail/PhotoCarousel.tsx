@@ -1,0 +1,66 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Touchable } from '../../components/controls/Touchable';
+import { Photo } from '../../components/Photo';
+import { PhotoScrim } from '../../components/PhotoScrim';
+import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { PhotoCounter } from './PhotoCounter';
+import { PhotoViewer } from './PhotoViewer';
+import { PAGE_OVERLAP, useHeroLayout } from './useHeroLayout';
+
+export const PhotoCarousel = memo(function PhotoCarousel({
+  photoUrls,
+}: {
+  photoUrls: string[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const { photoWidth: width, photoHeight: height, headerHeight } = useHeroLayout();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [viewerIndex, setViewerIndex] = useState<number>();
+  const total = photoUrls.length;
+  const currentIndex = Math.max(Math.min(pageIndex, total - 1), 0);
+
+  if (total === 0) return <Photo url={undefined} size="card" style={{ height }} />;
+
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+      >
+        {photoUrls.map((url, index) => (
+          <Touchable
+            key={index}
+            aria-label={t('detail.photo', { position: index + 1, total })}
+            onPress={() => setViewerIndex(index)}
+            style={{ width, height }}
+          >
+            {/* Only the neighbours of the current page load, which spares a weak signal. */}
+            {Math.abs(index - currentIndex) <= 1 && <Photo url={url} size="card" style={styles.photo} />}
+          </Touchable>
+        ))}
+      </ScrollView>
+      <PhotoScrim edge="top" height={headerHeight} opacity={0.5} />
+      <View aria-hidden style={styles.counter}>
+        <PhotoCounter index={currentIndex} total={total} />
+      </View>
+      {viewerIndex !== undefined && (
+        <PhotoViewer urls={photoUrls} initialIndex={viewerIndex} onClose={() => setViewerIndex(undefined)} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  photo: { flex: 1 },
+  counter: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: PAGE_OVERLAP + SPACING.md,
+    pointerEvents: 'none',
+  },
+});
