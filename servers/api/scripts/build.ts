@@ -1,5 +1,6 @@
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
+import packageJson from '../package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
@@ -10,12 +11,8 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
-  packages: 'external',
-  // The shared workspace is TypeScript source, so it is the one package that goes into the bundle.
-  alias: {
-    '@kerasma/shared': '../../apps/shared/src/index.ts',
-    '@kerasma/shared/schemas': '../../apps/shared/src/schemas/index.ts',
-  },
+  // The shared workspace is TypeScript source, so it goes into the bundle, with what only it depends on.
+  external: Object.keys(packageJson.dependencies).filter(name => name !== '@kerasma/shared'),
   logLevel: 'info',
 });
 

@@ -47,6 +47,14 @@ describe('errors', () => {
   });
 });
 
+describe('caching', () => {
+  it("keeps a diner's responses out of shared caches", async () => {
+    const { headers } = await createDinerClient(app).get('/suggestions/mine');
+
+    expect(headers['cache-control']).toBe('private, no-cache');
+  });
+});
+
 describe('the rate limit', () => {
   it('refuses writes over the limit, and says when to retry', async () => {
     const diner = createDinerClient(await buildAppWithSettings({ RATE_LIMIT_PER_MINUTE: '2' }));

@@ -69,6 +69,10 @@ export async function buildApp({
   app.decorate('getNow', getNow);
   app.decorate('getCatalog', createCatalogCache(pool));
 
+  // Many responses depend on the device or the editor. A route whose response never changes overrides this.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'private, no-cache');
+  });
   app.addHook('onResponse', logRequest);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);

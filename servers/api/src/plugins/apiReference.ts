@@ -31,7 +31,6 @@ export async function registerApiReference(app: FastifyInstance): Promise<void> 
         telemetry: false,
         showDeveloperTools: 'never',
         agent: { disabled: true },
-        mcp: { disabled: true },
       },
     });
   });

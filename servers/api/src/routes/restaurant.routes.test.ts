@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_RESTAURANTS_PER_PAGE, type Restaurant } from '@kerasma/shared';
+import { RestaurantPageSchema } from '@kerasma/shared/schemas';
 import { buildDailyHours } from '@kerasma/shared/test';
+import { Value } from 'typebox/value';
 import { describe, expect, it } from 'vitest';
 import { createClient, createDinerClient, getFailure } from '../../test/client';
 import { createRestaurant } from '../../test/fixtures';
@@ -23,6 +25,13 @@ describe('GET /restaurants', () => {
     });
 
     expect((await app.inject('/restaurants')).json()).toEqual({ items: [restaurant], total: 1 });
+  });
+
+  it('returns a page that matches its schema', async () => {
+    await createRestaurant(pool, { phone: '+302821012345' });
+    await createRestaurant(pool);
+
+    expect(Value.Errors(RestaurantPageSchema, (await app.inject('/restaurants')).json())).toEqual([]);
   });
 
   it.each([

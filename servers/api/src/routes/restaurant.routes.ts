@@ -19,8 +19,7 @@ import { createNotFoundError } from '../apiError';
 import { findPublishedRestaurant } from '../db/repositories/restaurant.repository';
 import { findOwnReview, getRatingSummary } from '../db/repositories/review.repository';
 import { getVoteResult } from '../db/repositories/vote.repository';
-import { getVoteCounts } from '../services/catalog.service';
-import { searchRestaurants } from '../services/restaurantSearch.service';
+import { searchRestaurants, serializeRestaurantPage } from '../services/restaurantSearch.service';
 import {
   DEFAULT_PAGE_SIZE,
   findDeviceHash,
@@ -67,17 +66,15 @@ export const restaurantRoutes: FastifyPluginAsyncTypebox = async app => {
         tags: ['Catalog'],
         summary: 'Search the published restaurants, or fetch them by id',
         querystring: RestaurantQuerySchema,
-        response: { 200: RestaurantPageSchema },
+        response: { 200: Type.Unsafe<Buffer>(RestaurantPageSchema) },
       },
     },
-    async request => {
+    async (request, reply) => {
       const { limit = request.query.ids?.length ?? DEFAULT_PAGE_SIZE, offset, ...search } = request.query;
       const snapshot = await app.getCatalog();
       const matches = searchRestaurants(snapshot, search, app.getNow());
-      const items = matches
-        .slice(offset, offset + limit)
-        .map(restaurant => ({ ...restaurant, ...getVoteCounts(snapshot, restaurant.id) }));
-      return { items, total: matches.length };
+      reply.type('application/json; charset=utf-8');
+      return serializeRestaurantPage(snapshot, matches.slice(offset, offset + limit), matches.length);
     },
   );
 

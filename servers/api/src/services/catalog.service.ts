@@ -1,26 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
-  createCatalogIndex,
   getOfflinePhotos,
   getPhotoId,
   REGIONS,
-  type CatalogIndex,
   type CatalogRestaurant,
   type OfflineSizeList,
   type VoteCounts,
 } from '@kerasma/shared';
 import type { Database } from '../db/pool';
 import { measurePhotoFiles } from '../db/repositories/photo.repository';
-import { listPublishedRestaurants } from '../db/repositories/restaurant.repository';
 import { getTableVersions, type TableVersions } from '../db/repositories/tableVersion.repository';
 import { getAllVoteCounts } from '../db/repositories/vote.repository';
+import { loadCatalogContent, type CatalogContent } from './catalogContent';
 import { coalesceCalls } from './coalesceCalls';
 
 const NO_VOTES: VoteCounts = { likeCount: 0, dislikeCount: 0 };
-
-interface CatalogContent {
-  restaurants: CatalogRestaurant[];
-  getIndex: () => CatalogIndex;
-}
 
 export interface CatalogSnapshot {
   versions: TableVersions;
@@ -28,19 +22,16 @@ export interface CatalogSnapshot {
   voteCountsById: Record<string, VoteCounts>;
 }
 
-async function loadContent(db: Database): Promise<CatalogContent> {
-  const restaurants = await listPublishedRestaurants(db);
-  // Phones search their own copy and sync by id, so the index is built only if a filter asks for it.
-  let index: CatalogIndex | undefined;
-  return { restaurants, getIndex: () => (index ??= createCatalogIndex(restaurants)) };
-}
-
 async function refreshSnapshot(db: Database, cached?: CatalogSnapshot): Promise<CatalogSnapshot> {
   // Read before the rows: a write in between causes one more reload, never a stale snapshot.
   const versions = await getTableVersions(db);
+  if (cached && isDeepStrictEqual(cached.versions, versions)) return cached;
   return {
     versions,
-    content: cached?.versions.restaurants === versions.restaurants ? cached.content : await loadContent(db),
+    content:
+      cached?.versions.restaurants === versions.restaurants
+        ? cached.content
+        : await loadCatalogContent(db, cached?.content),
     voteCountsById:
       cached?.versions.votes === versions.votes ? cached.voteCountsById : await getAllVoteCounts(db),
   };
@@ -64,7 +55,7 @@ export function getVoteCounts(snapshot: CatalogSnapshot, restaurantId: string): 
 
 export async function getOfflineSizes(
   db: Database,
-  restaurants: CatalogRestaurant[],
+  restaurants: readonly CatalogRestaurant[],
 ): Promise<OfflineSizeList> {
   const items = await Promise.all(
     REGIONS.map(async region => {

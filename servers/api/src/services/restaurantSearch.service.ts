@@ -7,7 +7,7 @@ import {
   type SearchFilter,
   type SortOrder,
 } from '@kerasma/shared';
-import type { CatalogSnapshot } from './catalog.service';
+import { getVoteCounts, type CatalogSnapshot } from './catalog.service';
 
 interface RestaurantSearch extends Partial<SearchFilter> {
   ids?: string[];
@@ -22,10 +22,36 @@ export function searchRestaurants(
 ): CatalogRestaurant[] {
   const requestedIds = ids && new Set(ids.map(id => id.toLowerCase()));
   const index = requestedIds
-    ? createCatalogIndex(content.restaurants.filter(restaurant => requestedIds.has(restaurant.id)))
-    : content.getIndex();
+    ? createCatalogIndex(content.index.restaurants.filter(restaurant => requestedIds.has(restaurant.id)))
+    : content.index;
   const filter = { ...EMPTY_SEARCH_FILTER, ...criteria };
   return queryCatalog(index, { filter, sort, language, now, voteCountsById }).map(
     result => result.restaurant,
   );
+}
+
+/** Holds the properties of each cached restaurant as JSON, without the braces, for as long as it is cached. */
+const serializedProperties = new WeakMap<CatalogRestaurant, Buffer>();
+
+function serializeProperties(restaurant: CatalogRestaurant): Buffer {
+  const json = serializedProperties.get(restaurant) ?? Buffer.from(JSON.stringify(restaurant).slice(1, -1));
+  serializedProperties.set(restaurant, json);
+  return json;
+}
+
+/** Returns a `RestaurantPage` as JSON. Serialising menus anew would take longer than the rest of the request. */
+export function serializeRestaurantPage(
+  snapshot: CatalogSnapshot,
+  restaurants: CatalogRestaurant[],
+  total: number,
+): Buffer {
+  const itemChunks = restaurants.flatMap((restaurant, index) => {
+    const { likeCount, dislikeCount } = getVoteCounts(snapshot, restaurant.id);
+    return [
+      Buffer.from(index === 0 ? '{' : ',{'),
+      serializeProperties(restaurant),
+      Buffer.from(`,"likeCount":${likeCount},"dislikeCount":${dislikeCount}}`),
+    ];
+  });
+  return Buffer.concat([Buffer.from('{"items":['), ...itemChunks, Buffer.from(`],"total":${total}}`)]);
 }

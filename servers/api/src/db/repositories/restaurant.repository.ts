@@ -132,8 +132,23 @@ export function listRestaurantOverviews(db: Database): Promise<RestaurantOvervie
   );
 }
 
-export function listPublishedRestaurants(db: Database): Promise<CatalogRestaurant[]> {
-  return queryRows(db, `SELECT ${CATALOG_FIELDS} FROM restaurants WHERE status = 'published' ORDER BY id`);
+/** Lists the published restaurants by id. `revision` changes with every write to the row. */
+export function listPublishedRevisions(db: Database): Promise<{ id: string; revision: string }[]> {
+  return queryRows(
+    db,
+    `SELECT id, xmin::text AS revision FROM restaurants WHERE status = 'published' ORDER BY id`,
+  );
+}
+
+export function listPublishedRestaurants(
+  db: Database,
+  ids: string[],
+): Promise<(CatalogRestaurant & { revision: string })[]> {
+  return queryRows(
+    db,
+    `SELECT ${CATALOG_FIELDS}, xmin::text AS revision FROM restaurants WHERE id = ANY ($1) AND status = 'published'`,
+    [ids],
+  );
 }
 
 export function findPublishedRestaurant(db: Database, id: string): Promise<Restaurant | undefined> {

@@ -1,6 +1,6 @@
 import type { VoteCounts, VoteResult, VoteValue } from '@kerasma/shared';
 import type { Database } from '../pool';
-import { queryRow, queryRows } from '../query';
+import { queryRow } from '../query';
 
 export async function setVote(
   db: Database,
@@ -35,11 +35,14 @@ export function getVoteResult(db: Database, restaurantId: string, deviceHash: st
 
 /** Maps restaurant ids to counts. A restaurant that never had a vote is absent. */
 export async function getAllVoteCounts(db: Database): Promise<Record<string, VoteCounts>> {
-  const rows = await queryRows<VoteCounts & { id: string }>(
+  // One JSON value parses several times faster than thousands of rows.
+  const { voteCountsById = {} } = await queryRow<{ voteCountsById?: Record<string, VoteCounts> }>(
     db,
-    'SELECT restaurant_id AS id, like_count AS "likeCount", dislike_count AS "dislikeCount" FROM vote_counts',
+    `SELECT json_object_agg(restaurant_id, json_build_object('likeCount', like_count, 'dislikeCount', dislike_count))
+       AS "voteCountsById"
+     FROM vote_counts`,
   );
-  return Object.fromEntries(rows.map(({ id, ...counts }) => [id, counts]));
+  return voteCountsById;
 }
 
 export async function deleteDeviceVotes(db: Database, deviceHash: string): Promise<void> {
