@@ -48,8 +48,9 @@ export function EditorSignInScreen(): ReactElement {
 
     dispatch(editorSignedIn(session.token));
     if (!navigation.isFocused()) return;
-    if (isExpired) navigation.goBack();
-    else navigation.popTo('Tabs', { screen: 'EditorTab' });
+    const isOpenedFromMore = !isExpired && navigation.getState().routes.at(-2)?.name === 'Tabs';
+    if (isOpenedFromMore) navigation.popTo('Tabs', { screen: 'EditorTab' });
+    else navigation.goBack();
   }
 
   function submitForm(): void {

@@ -63,7 +63,7 @@ export const editor: Translation<typeof english> = {
     mistakeTypes: {
       wrongHours: 'Λάθος ωράριο',
       closed: 'Έχει κλείσει',
-      wrongPosition: 'Λάθος σημείο στον χάρτη',
+      wrongPosition: 'Λάθος τοποθεσία',
     },
     empty: {
       title: 'Καμία πρόταση σε αναμονή',
@@ -94,6 +94,7 @@ export const editor: Translation<typeof english> = {
     explanation:
       'Αυτοί οι χρήστες δεν μπορούν να γράψουν κριτική. Η άρση δεν επαναφέρει κριτικές που αφαιρέθηκαν.',
     unnamed: 'Χωρίς όνομα',
+    blockedOn: 'Από {{date}}',
     unblock: 'Άρση',
     unblockAuthor: 'Άρση αποκλεισμού: {{name}}',
     unblocked: 'Ο χρήστης {{name}} μπορεί να γράφει ξανά',
@@ -120,13 +121,19 @@ export const editor: Translation<typeof english> = {
     uploading: 'Αποστολή του αρχείου',
     checking: 'Έλεγχος των γραμμών',
     importing: 'Αποθήκευση των εστιατορίων',
-    dryRunTitle: 'Δεν έχει αποθηκευτεί τίποτα ακόμη',
-    importedTitle: 'Η εισαγωγή ολοκληρώθηκε',
-    importedMessage: 'Τα νέα εστιατόρια μένουν πρόχειρα μέχρι να τα δημοσιεύσετε.',
+    stages: {
+      dryRun: {
+        title: 'Δεν έχει αποθηκευτεί τίποτα ακόμη',
+        message: 'Οι τιμές με πρόβλημα αγνοούνται. Η υπόλοιπη γραμμή εισάγεται, εκτός αν παραλείπεται.',
+      },
+      noChanges: { title: 'Τίποτα για εισαγωγή', message: 'Καμία γραμμή του αρχείου δεν αλλάζει τον οδηγό.' },
+      imported: {
+        title: 'Η εισαγωγή ολοκληρώθηκε',
+        message: 'Τα νέα εστιατόρια μένουν πρόχειρα μέχρι να τα δημοσιεύσετε.',
+      },
+    },
     import_one: 'Εισαγωγή {{count, number}} εστιατορίου',
     import_other: 'Εισαγωγή {{count, number}} εστιατορίων',
-    nothingToImport: 'Τίποτα για εισαγωγή',
-    nothingToImportMessage: 'Καμία γραμμή του αρχείου δεν αλλάζει τον οδηγό.',
     ignoredColumns: 'Στήλες που αγνοούνται: {{names}}',
     ignoredSheets: 'Φύλλα που αγνοούνται: {{names}}',
     counts: { create: 'Νέα', update: 'Με αλλαγές', unchanged: 'Ίδια', skip: 'Παραλείψεις' },
@@ -160,7 +167,7 @@ export const editor: Translation<typeof english> = {
       unknownId: 'Κανένα εστιατόριο δεν έχει αυτό το id',
       duplicateRow: 'Ίδιο εστιατόριο με τη γραμμή {{value}}',
       ambiguousMatch: 'Ταιριάζει με πολλά εστιατόρια. Προσθέστε id ή συντεταγμένες',
-      unpublishable: 'Θα άφηνε ένα δημοσιευμένο εστιατόριο χωρίς τα απαραίτητα στοιχεία',
+      unpublishable: 'Θα μετέφερε ένα δημοσιευμένο εστιατόριο εκτός Κρήτης',
       autoConverted: 'Το Excel άλλαξε ό,τι γράψατε. Ορίστε τη στήλη ως κείμενο και γράψτε το ξανά',
       extraCells: 'Περισσότερα κελιά από την επικεφαλίδα. Ψάξτε για κόμμα εκτός εισαγωγικών',
     },

@@ -6,8 +6,11 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Badge } from '../../../components/feedback/Badge';
 import type { Tone } from '../../../components/feedback/tones';
+import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/Photo';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { selectHasEditorDraft } from '../../../store/editorDrafts.slice';
+import { useAppSelector } from '../../../store/hooks';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../../theme';
 import { describeMissingFields } from './describeMissingFields';
 
@@ -30,6 +33,7 @@ export const EditorRestaurantRow = memo(function EditorRestaurantRow({
 }: EditorRestaurantRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatName, formatLocality } = useFormatters();
+  const hasUnsavedChanges = useAppSelector(state => selectHasEditorDraft(state, restaurant.id));
   const locality = formatLocality(restaurant);
   const missingFieldsText = describeMissingFields(restaurant.missingFields, t);
 
@@ -50,6 +54,14 @@ export const EditorRestaurantRow = memo(function EditorRestaurantRow({
             <AppText variant="caption" color="warning">
               {missingFieldsText}
             </AppText>
+          )}
+          {hasUnsavedChanges && (
+            <View style={styles.unsaved}>
+              <Icon name="edit" size={11} color="accent" />
+              <AppText variant="captionStrong" color="accent" style={styles.unsavedLabel}>
+                {t('editor.restaurants.unsaved')}
+              </AppText>
+            </View>
           )}
         </View>
         <Badge
@@ -80,4 +92,6 @@ const styles = StyleSheet.create({
   },
   // Below this width the status badge wraps under the texts.
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 1 },
+  unsaved: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  unsavedLabel: { flex: 1 },
 });

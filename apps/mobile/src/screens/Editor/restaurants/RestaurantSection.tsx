@@ -7,6 +7,7 @@ import { SearchField } from '../../../components/forms/SearchField';
 import { SCREEN_MARGIN, SPACING } from '../../../theme';
 import { RestaurantList } from './RestaurantList';
 import { StatusChips } from './StatusChips';
+import { UnsavedRestaurantRow } from './UnsavedRestaurantRow';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -34,6 +35,7 @@ export function RestaurantSection(): ReactElement {
         />
       </View>
       <StatusChips value={status} counts={data?.pages[0]?.statusCounts} onChange={setStatus} />
+      <UnsavedRestaurantRow />
       <RestaurantList filter={filter} onResetFilter={resetFilter} />
     </>
   );
