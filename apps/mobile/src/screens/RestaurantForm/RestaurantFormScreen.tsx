@@ -1,11 +1,45 @@
-import type { ReactElement } from 'react';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/feedback/ErrorState';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { openDraft, type OpenedDraft } from '../../store/editorDrafts/draftThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsEditor } from '../../store/session.slice';
+import { FormSkeleton } from './FormSkeleton';
+import { RestaurantForm } from './RestaurantForm';
 
-export function RestaurantFormScreen(): ReactElement {
+export function RestaurantFormScreen({ route }: ScreenProps<'RestaurantForm'>): ReactElement {
+  const { restaurantId, note } = route.params ?? {};
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isEditor = useAppSelector(selectIsEditor);
+  const isOnline = useAppSelector(state => state.deviceStatus.isOnline);
+  const [openedDraft, setOpenedDraft] = useState<OpenedDraft>();
+  const [error, setError] = useState<unknown>();
+
+  const loadDraft = useCallback(() => {
+    setError(undefined);
+    dispatch(openDraft(restaurantId)).then(setOpenedDraft, setError);
+  }, [dispatch, restaurantId]);
+
+  // A failed load is retried after a sign-in or a reconnection.
+  useEffect(() => {
+    if (!openedDraft) loadDraft();
+  }, [openedDraft, loadDraft, isEditor, isOnline]);
+
+  if (openedDraft) {
+    return (
+      <Screen>
+        <RestaurantForm openedDraft={openedDraft} note={note} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <ScreenHeader title="RestaurantForm" />
+      <ScreenHeader title={t(restaurantId ? 'restaurantForm.editTitle' : 'restaurantForm.newTitle')} />
+      {error ? <ErrorState error={error} onRetry={loadDraft} /> : <FormSkeleton />}
     </Screen>
   );
 }

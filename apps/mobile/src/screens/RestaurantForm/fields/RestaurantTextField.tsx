@@ -1,0 +1,30 @@
+import type { RestaurantTextField as TextFieldName } from '@kerasma/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import type { TextFieldProps } from '../../../components/forms/TextField';
+import type { RestaurantFormValues } from '../../../store/editorDrafts/formValues';
+import { FieldAnchor } from './TabScrollView';
+
+interface RestaurantTextFieldProps extends Omit<TextFieldProps, 'label' | 'value' | 'error'> {
+  name: TextFieldName;
+}
+
+export function RestaurantTextField({ name, ...props }: RestaurantTextFieldProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <FieldAnchor name={name}>
+      <FormTextField<RestaurantFormValues>
+        name={name}
+        label={t(`restaurantForm.fields.${name}`)}
+        isOptional={name !== 'name'}
+        errorMessages={name === 'name' ? { required: t('restaurantForm.required.name') } : undefined}
+        // The phone would otherwise offer the editor's own name, number and address.
+        autoComplete="off"
+        enterKeyHint={props.multiline ? undefined : 'done'}
+        {...props}
+      />
+    </FieldAnchor>
+  );
+}
