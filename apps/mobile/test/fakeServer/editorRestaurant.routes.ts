@@ -3,6 +3,7 @@ import {
   parseRestaurantInput,
   RESTAURANT_STATUSES,
   validateForPublishing,
+  type DraftInput,
   type EditorRestaurant,
   type EditorRestaurantSummary,
   type FieldErrors,
@@ -30,10 +31,14 @@ function parseContent(state: FakeServerState, input: RestaurantInput): Restauran
   return content;
 }
 
-export function createDraft(state: FakeServerState, input: RestaurantInput): EditorRestaurant {
+export function createDraft(
+  state: FakeServerState,
+  { id = createUuid(), ...input }: DraftInput,
+): EditorRestaurant {
+  if (state.restaurants.some(restaurant => restaurant.id === id)) throw new HttpError('conflict');
   const draft: EditorRestaurant = {
     ...parseContent(state, input),
-    id: createUuid(),
+    id,
     status: 'draft',
     likeCount: 0,
     dislikeCount: 0,
@@ -83,7 +88,7 @@ export const EDITOR_RESTAURANT_ROUTES = {
 
   'POST /editor/restaurants': ({ state, body }) => ({
     status: 201,
-    body: createDraft(state, body as RestaurantInput),
+    body: createDraft(state, body as DraftInput),
   }),
 
   'GET /editor/restaurants/:id': ({ state, id }) => ({

@@ -14,12 +14,21 @@ export type EditorSession = Static<typeof EditorSessionSchema>;
 export const RestaurantStatusSchema = Type.Enum(RESTAURANT_STATUSES);
 const RowVersionSchema = Type.Integer({ minimum: 1, maximum: 2_147_483_647 });
 
-/** Body of `POST /editor/restaurants`. Only `name` is required. */
-export const RestaurantInputSchema = Type.Object({
+/** Only `name` is required. */
+const RestaurantInputSchema = Type.Object({
   ...Type.Partial(RestaurantContentSchema).properties,
   name: Type.String(),
 });
 export type RestaurantInput = Static<typeof RestaurantInputSchema>;
+
+/** Body of `POST /editor/restaurants`. */
+export const DraftInputSchema = Type.Object({
+  ...RestaurantInputSchema.properties,
+  id: Type.Optional(
+    Type.String({ format: 'uuid', description: 'Client-made; a resend gets 409, not a duplicate' }),
+  ),
+});
+export type DraftInput = Static<typeof DraftInputSchema>;
 
 /** Body of `PUT /editor/restaurants/:id`, which replaces the whole content. */
 export const RestaurantUpdateSchema = Type.Object({

@@ -48,6 +48,16 @@ describe('GET /editor/restaurants', () => {
 });
 
 describe('POST /editor/restaurants', () => {
+  it('creates one draft when a request with a client-made id is sent twice', async () => {
+    const draft = { id: randomUUID(), name: 'Sent Twice' };
+
+    const first = await editor.post('/editor/restaurants', draft);
+    const second = await editor.post('/editor/restaurants', draft);
+
+    expect(first.json().id).toBe(draft.id);
+    expect(second.statusCode).toBe(409);
+  });
+
   it('creates a draft, in season all year, from a name', async () => {
     const response = await editor.post('/editor/restaurants', { name: ' New ' });
 

@@ -3,7 +3,7 @@ import { MAX_QUERY_LENGTH, MAX_RESTAURANTS_PER_PAGE } from '@kerasma/shared';
 import {
   EditorRestaurantPageSchema,
   EditorRestaurantSchema,
-  RestaurantInputSchema,
+  DraftInputSchema,
   RestaurantStatusSchema,
   RestaurantUpdateSchema,
 } from '@kerasma/shared/schemas';
@@ -46,7 +46,7 @@ export const editorRestaurantRoutes: FastifyPluginAsyncTypebox = async app => {
     {
       schema: {
         summary: 'Create a draft',
-        body: RestaurantInputSchema,
+        body: DraftInputSchema,
         response: { 201: EditorRestaurantSchema },
       },
     },

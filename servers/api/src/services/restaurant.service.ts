@@ -3,12 +3,12 @@ import {
   getPhotoId,
   parseRestaurantInput,
   validateForPublishing,
+  type DraftInput,
   type EditorRestaurant,
   type EditorRestaurantPage,
   type EditorRestaurantSummary,
   type FieldErrors,
   type RestaurantContent,
-  type RestaurantInput,
   type RestaurantStatus,
   type RestaurantUpdate,
 } from '@kerasma/shared';
@@ -66,12 +66,14 @@ function withLockedRestaurant<Result>(
   });
 }
 
-export function createDraft(pool: Pool, input: RestaurantInput): Promise<EditorRestaurant> {
+export function createDraft(pool: Pool, { id, ...input }: DraftInput): Promise<EditorRestaurant> {
   const content = getParsedValue(parseRestaurantInput(input));
   return withTransaction(pool, async db => {
     await lockRestaurants(db);
+    if (id && (await findRestaurant(db, id)))
+      throw new ApiError('conflict', `Restaurant ${id} already exists`);
     assertNoFieldErrors(await validatePhotoReferences(db, content));
-    return insertRestaurant(db, content);
+    return insertRestaurant(db, { ...content, id });
   });
 }
 
