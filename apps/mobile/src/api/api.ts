@@ -10,13 +10,15 @@ const sendAuthenticatedRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = a
 ) => {
   const { apiClient } = extra as ThunkServices;
   const { deviceId, editorToken } = (getState() as { session: SessionState }).session;
-  const sendsToken = editorToken !== null && request.url.startsWith('/editor/');
-  const headers: Record<string, string> = sendsToken
-    ? { Authorization: `Bearer ${editorToken}` }
-    : { 'X-Device-Id': deviceId };
+  const isEditorRoute = request.url.startsWith('/editor/');
+  const headers: Record<string, string> =
+    isEditorRoute && editorToken !== null
+      ? { Authorization: `Bearer ${editorToken}` }
+      : { 'X-Device-Id': deviceId };
 
   const result = await apiClient.send({ ...request, headers });
-  if (sendsToken && hasErrorCode(result.error, 'unauthorized')) dispatch(editorSessionExpired(editorToken));
+  if (isEditorRoute && hasErrorCode(result.error, 'unauthorized'))
+    dispatch(editorSessionExpired(editorToken));
   return result.error ? { error: result.error } : { data: result.data };
 };
 

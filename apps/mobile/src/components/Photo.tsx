@@ -28,7 +28,7 @@ export function Photo({ url, size, style, children }: PhotoProps): ReactElement 
   return (
     <View style={[styles.frame, style]}>
       {uri ? (
-        <FadingImage key={uri} uri={uri} size={size} isOffline={isOffline} />
+        <FadingImage key={url} uri={uri} size={size} isOffline={isOffline} />
       ) : (
         <Icon name="camera" size={18} color="textMuted" />
       )}
@@ -47,12 +47,12 @@ function FadingImage({
   isOffline: boolean;
 }): ReactElement {
   const { CachedImage } = useDeviceServices().components;
-  const [failure, setFailure] = useState<{ wasOffline: boolean }>();
+  const [failure, setFailure] = useState<{ uri: string; wasOffline: boolean }>();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   // A change of the network status loads a failed image again.
-  if (failure?.wasOffline === isOffline) {
+  if (failure?.uri === uri && failure.wasOffline === isOffline) {
     return <Icon name="restaurant" size={size === 'thumbnail' ? 20 : 36} color="inactive" />;
   }
   return (
@@ -60,7 +60,7 @@ function FadingImage({
       <CachedImage
         uri={uri}
         onLoad={() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS }))}
-        onError={() => setFailure({ wasOffline: isOffline })}
+        onError={() => setFailure({ uri, wasOffline: isOffline })}
       />
     </Animated.View>
   );

@@ -10,9 +10,11 @@ import { ANIMATION_DURATION_MS, MapMarkers, MAX_ZOOM } from './MapMarkers';
 import { MapOverlay } from './MapOverlay';
 
 const MIN_ZOOM = 5;
+const FIT_PADDING_PIXELS = [28, 36, 28, 36];
 
 function fitBounds(map: OpenLayersMap, { west, south, east, north }: MapBounds, duration?: number): void {
-  map.getView().fit(transformExtent([west, south, east, north], 'EPSG:4326', 'EPSG:3857'), { duration });
+  const extent = transformExtent([west, south, east, north], 'EPSG:4326', 'EPSG:3857');
+  map.getView().fit(extent, { duration, padding: FIT_PADDING_PIXELS });
 }
 
 function createMap(initialBounds: MapBounds): OpenLayersMap {

@@ -23,6 +23,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={1.4}
       maxLength={MAX_QUERY_LENGTH}
       leading={<Icon name="search" color="textMuted" />}
       trailing={
