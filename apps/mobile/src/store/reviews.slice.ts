@@ -1,5 +1,6 @@
 import type { ReviewInput } from '@kerasma/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { reviewsApi } from '../api/reviews.api';
 import { dinerDataDeleted } from './dinerDataDeleted';
 
 export interface HiddenAuthor {
@@ -44,9 +45,25 @@ export const reviewsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(dinerDataDeleted, state => ({ ...initialState, hiddenAuthors: state.hiddenAuthors })),
-  selectors: { selectHiddenAuthors: state => state.hiddenAuthors },
+    builder
+      .addCase(dinerDataDeleted, state => ({ ...initialState, hiddenAuthors: state.hiddenAuthors }))
+      .addMatcher(reviewsApi.endpoints.saveReview.matchFulfilled, (state, { payload: review }) => {
+        state.authorName = review.authorName;
+        delete state.draftsByRestaurantId[review.restaurantId];
+      })
+      .addMatcher(reviewsApi.endpoints.deleteReview.matchFulfilled, (state, { meta }) => {
+        delete state.draftsByRestaurantId[meta.arg.originalArgs.restaurantId];
+      })
+      .addMatcher(reviewsApi.endpoints.flagReview.matchFulfilled, (state, { meta }) => {
+        state.flaggedReviewIds.push(meta.arg.originalArgs.id);
+      }),
+  selectors: {
+    selectHiddenAuthors: state => state.hiddenAuthors,
+    selectIsReviewFlagged: (state, reviewId: string) => state.flaggedReviewIds.includes(reviewId),
+    selectReviewDraft: (state, restaurantId: string): ReviewInput | undefined =>
+      state.draftsByRestaurantId[restaurantId],
+  },
 });
 
 export const { reviewDraftSaved, reviewDraftDiscarded, authorHidden, authorShown } = reviewsSlice.actions;
-export const { selectHiddenAuthors } = reviewsSlice.selectors;
+export const { selectHiddenAuthors, selectIsReviewFlagged, selectReviewDraft } = reviewsSlice.selectors;

@@ -20,6 +20,7 @@ export const suggestionDraftsSlice = createSlice({
   initialState,
   reducers: {
     suggestionDraftSaved(state, { payload: draft }: PayloadAction<SuggestionDraft>) {
+      if (state.sent.some(({ id }) => id === draft.id)) return;
       const index = state.drafts.findIndex(({ id }) => id === draft.id);
       if (index === -1) state.drafts.unshift(draft);
       else state.drafts[index] = draft;

@@ -10,6 +10,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectHiddenAuthors } from '../../store/reviews.slice';
 import { selectOwnSuggestions } from '../../store/suggestionDrafts.slice';
+import { EditorAccountRows } from '../EditorSignIn/EditorAccountRows';
+import { OfflineGuideRow } from '../OfflineGuide/OfflineGuideRow';
 import { AppearanceRow, LanguageRow, ShakeRow } from './SettingRows';
 
 function formatCount(count: number): string | undefined {
@@ -41,6 +43,7 @@ export function MoreScreen(): ReactElement {
           />
         </RowGroup>
         <RowGroup title={t('more.groups.settings')}>
+          <OfflineGuideRow />
           <LanguageRow />
           <AppearanceRow />
           <ShakeRow />
@@ -59,6 +62,7 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Privacy')}
           />
         </RowGroup>
+        <EditorAccountRows />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,14 +1,13 @@
 import { LANGUAGES } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import { ListRow } from '../../components/controls/ListRow';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settings.slice';
-import { useTheme } from '../../theme';
+import { SwitchRow } from './SwitchRow';
 
 const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
 const APPEARANCE_OPTIONS = [
@@ -73,23 +72,15 @@ export function AppearanceRow(): ReactElement {
 
 export function ShakeRow(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const isEnabled = useAppSelector(state => state.settings.isShakeEnabled);
 
   return (
-    <ListRow
+    <SwitchRow
       icon="phone"
       label={t('more.shake')}
-      accessory={
-        <Switch
-          aria-label={t('more.shake')}
-          value={isEnabled}
-          onValueChange={isShakeEnabled => void dispatch(settingsChanged({ isShakeEnabled }))}
-          trackColor={{ false: colors.inactive, true: colors.accentFill }}
-          thumbColor={colors.white}
-        />
-      }
+      isOn={isEnabled}
+      onChange={isShakeEnabled => dispatch(settingsChanged({ isShakeEnabled }))}
     />
   );
 }

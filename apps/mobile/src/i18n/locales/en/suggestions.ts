@@ -49,6 +49,7 @@ export const suggestions = {
       placeholder: 'For example: it’s 200 m further on, past the church',
     },
     note: 'What should we know?',
+    unlisted: 'The editors have taken this restaurant out of the guide, so there is nothing left to correct.',
     send: 'Send report',
     sent: 'Thank you. The editors will check it.',
   },

@@ -1,0 +1,61 @@
+import type { SuggestionInput } from '@kerasma/shared';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { useSendSuggestionMutation } from '../../api/suggestions.api';
+import { useDeviceServices } from '../../device/DeviceServicesContext';
+import { useOnFormChange } from '../../hooks/useOnFormChange';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppStore } from '../../store/hooks';
+import type { RootState } from '../../store/store';
+import { suggestionDraftDiscarded, suggestionDraftSaved } from '../../store/suggestionDrafts.slice';
+import { useShowToast } from '../feedback/Toast';
+import { createResolver } from '../forms/createResolver';
+import { parseSuggestionDraft } from './parseSuggestionDraft';
+
+export interface SuggestionForm {
+  form: UseFormReturn<SuggestionInput>;
+  submit: () => void;
+  isSending: boolean;
+  error: unknown;
+}
+
+const resolver = createResolver(parseSuggestionDraft);
+
+function isBlank({ name, town, cuisine, note, contact }: SuggestionInput): boolean {
+  return [name, town, cuisine, note, contact].every(text => !text?.trim());
+}
+
+/** Keeps each edit as a draft, and leaves the screen once the suggestion is sent. */
+export function useSuggestionForm(getInitialValues: (state: RootState) => SuggestionInput): SuggestionForm {
+  const { t } = useTranslation();
+  const { haptics } = useDeviceServices();
+  const navigation = useAppNavigation();
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const [sendSuggestion, { isLoading: isSending, error }] = useSendSuggestionMutation();
+  const [defaultValues] = useState(() => getInitialValues(store.getState()));
+  const [id] = useState(() => defaultValues.id ?? createUuid());
+  const form = useForm({ resolver, defaultValues });
+
+  useOnFormChange(form.subscribe, values =>
+    dispatch(isBlank(values) ? suggestionDraftDiscarded(id) : suggestionDraftSaved({ ...values, id })),
+  );
+
+  async function send(input: SuggestionInput): Promise<void> {
+    Keyboard.dismiss();
+    const { data: suggestion } = await sendSuggestion({ ...input, id });
+    haptics.trigger(suggestion ? 'success' : 'error');
+    if (!suggestion) return;
+
+    showToast({
+      message: suggestion.restaurantId ? t('suggestions.mistake.sent') : t('suggestions.form.sent'),
+    });
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return { form, submit: () => void form.handleSubmit(send)(), isSending, error };
+}

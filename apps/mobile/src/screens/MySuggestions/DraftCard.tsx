@@ -1,0 +1,84 @@
+import type { SuggestionInput } from '@kerasma/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSendSuggestionMutation } from '../../api/suggestions.api';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
+import { IconButton } from '../../components/controls/IconButton';
+import { useShowToast } from '../../components/feedback/Toast';
+import { parseSuggestionDraft } from '../../components/suggestions/parseSuggestionDraft';
+import { useShowFailure } from '../../hooks/useShowFailure';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  suggestionDraftDiscarded,
+  suggestionDraftSaved,
+  type SuggestionDraft,
+} from '../../store/suggestionDrafts.slice';
+import { SPACING } from '../../theme';
+import { SuggestionCard } from './SuggestionCard';
+
+export function DraftCard({ draft }: { draft: SuggestionDraft }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const showFailure = useShowFailure();
+  const [sendSuggestion, { isLoading: isSending }] = useSendSuggestionMutation();
+  const parsed = parseSuggestionDraft(draft);
+  const { id, restaurantId } = draft;
+
+  function editDraft(): void {
+    if (restaurantId) navigation.navigate('ReportMistake', { restaurantId });
+    else navigation.navigate('SuggestPlace', { draftId: id });
+  }
+
+  function sendDraft(input: SuggestionInput): void {
+    const message = restaurantId ? t('suggestions.mistake.sent') : t('suggestions.form.sent');
+    sendSuggestion(input)
+      .unwrap()
+      .then(() => showToast({ message }), showFailure);
+  }
+
+  function discardDraft(): void {
+    dispatch(suggestionDraftDiscarded(id));
+    showToast({
+      message: t('suggestions.list.discarded'),
+      action: { label: t('common.undo'), onPress: () => dispatch(suggestionDraftSaved(draft)) },
+    });
+  }
+
+  return (
+    <SuggestionCard suggestion={draft} status="draft" sentLabel={t('suggestions.list.notSent')}>
+      <View style={styles.actions}>
+        <View style={styles.buttons}>
+          <ButtonRow>
+            <Button label={t('common.edit')} variant="neutral" isCompact onPress={editDraft} />
+            {parsed.ok && (
+              <Button
+                label={t('suggestions.list.sendAgain')}
+                variant="tinted"
+                isCompact
+                isBusy={isSending}
+                onPress={() => sendDraft(parsed.value)}
+              />
+            )}
+          </ButtonRow>
+        </View>
+        <IconButton
+          icon="trash"
+          iconSize={16}
+          color="textMuted"
+          label={t('suggestions.list.discardDraft', { name: draft.name })}
+          onPress={discardDraft}
+        />
+      </View>
+    </SuggestionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs, marginRight: -SPACING.sm },
+  buttons: { flex: 1 },
+});
