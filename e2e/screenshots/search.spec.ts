@@ -125,4 +125,8 @@ test('before the guide has arrived', async ({ phone, page, t, capture }) => {
   await phone.launch();
   await page.getByRole('tab', { name: t('common.tabs.search') }).click();
   await capture('search-loading');
+
+  await page.getByRole('tab', { name: t('common.tabs.discover') }).click();
+  await getButton(page, t('discover.nearby')).click();
+  await capture('search-nearby-loading');
 });

@@ -1,5 +1,5 @@
 import type { SearchFilter } from '@kerasma/shared';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { selectNowMs } from '../../store/deviceStatus.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { searchFilterChanged, selectSearchFilter } from '../../store/search.slice';
@@ -16,6 +16,7 @@ export function useStoredFilter(): FilterProps {
 export function useLocalFilter(initialFilter: SearchFilter): FilterProps {
   const nowMs = useAppSelector(selectNowMs);
   const [editedFilter, setEditedFilter] = useState(initialFilter);
-  const filter = useMemo(() => removeExpiredTime(editedFilter, nowMs), [editedFilter, nowMs]);
+  const filter = removeExpiredTime(editedFilter, nowMs);
+  if (filter !== editedFilter) setEditedFilter(filter);
   return { filter, onFilterChange: setEditedFilter };
 }

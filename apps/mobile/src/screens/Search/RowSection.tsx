@@ -2,6 +2,7 @@ import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/layout/Divider';
+import { SPACING } from '../../theme';
 
 interface RowSectionProps {
   title: string;
@@ -33,5 +34,5 @@ export function RowSection({ title, action, children }: RowSectionProps): ReactE
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginBottom: SPACING.xs },
 });

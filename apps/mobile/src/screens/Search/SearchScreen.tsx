@@ -68,7 +68,11 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
       {hasCatalog ? (
         <>
           {/* Each mode starts at its top. */}
-          <ScreenScrollView key={String(isTyping)} contentContainerStyle={styles.content}>
+          <ScreenScrollView
+            key={String(isTyping)}
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.content}
+          >
             <OfflineBanner />
             {renderContent()}
           </ScreenScrollView>

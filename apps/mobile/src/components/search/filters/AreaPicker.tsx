@@ -1,6 +1,6 @@
 import { createTextFilter, listAreas, type AreaSummary, type SearchFilter } from '@kerasma/shared';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { selectCatalogIndex } from '../../../store/catalog/catalog.selectors';
@@ -11,6 +11,7 @@ import { ListRow } from '../../controls/ListRow';
 import { SearchField } from '../../forms/SearchField';
 import { Icon } from '../../Icon';
 import { Divider } from '../../layout/Divider';
+import { useScrollReset } from '../useScrollReset';
 import { useSearchLabels } from '../useSearchLabels';
 
 // A fixed height keeps the field from moving as the matches change.
@@ -23,13 +24,32 @@ interface AreaPickerProps {
 }
 
 /** Lists the areas of the selected regions, those with most restaurants first. */
-export function AreaPicker({ filter, allAreasLabel, onSelect }: AreaPickerProps): ReactElement {
+export function AreaPicker(props: AreaPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatArea, formatAreaDetails } = useSearchLabels();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
-  const catalogIndex = useAppSelector(selectCatalogIndex);
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
+
+  return (
+    <View style={[styles.picker, { height }]}>
+      <View style={styles.margins}>
+        <SearchField value={text} placeholder={t('search.area.placeholder')} onChangeText={setText} />
+      </View>
+      <AreaList query={query} {...props} />
+    </View>
+  );
+}
+
+const AreaList = memo(function AreaList({
+  query,
+  filter,
+  allAreasLabel,
+  onSelect,
+}: AreaPickerProps & { query: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatArea, formatAreaDetails } = useSearchLabels();
+  const scrollResetProps = useScrollReset<AreaSummary>(query);
+  const catalogIndex = useAppSelector(selectCatalogIndex);
   const findAreas = useMemo(
     () =>
       createTextFilter(listAreas(catalogIndex, filter.regions), ({ area, areaGreek }) => [area, areaGreek]),
@@ -38,44 +58,38 @@ export function AreaPicker({ filter, allAreasLabel, onSelect }: AreaPickerProps)
   const areas = useMemo(() => findAreas(query), [findAreas, query]);
 
   return (
-    <View style={[styles.picker, { height }]}>
-      <View style={styles.margins}>
-        <SearchField value={text} placeholder={t('search.area.placeholder')} onChangeText={setText} />
-      </View>
-      <FlashList
-        // Each query starts at the top of its matches.
-        key={query}
-        data={areas}
-        keyExtractor={({ region, area }) => `${region}/${area}`}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.margins}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={
-          query ? null : (
-            <>
-              <AreaRow label={allAreasLabel} isSelected={!filter.area} onPress={() => onSelect(undefined)} />
-              <Divider />
-            </>
-          )
-        }
-        ListEmptyComponent={
-          <AppText color="textMuted" style={styles.noMatch}>
-            {t('search.area.noMatch')}
-          </AppText>
-        }
-        renderItem={({ item: summary }) => (
-          <AreaRow
-            label={formatArea(summary)}
-            description={formatAreaDetails(summary)}
-            isSelected={summary.area === filter.area && summary.region === filter.areaRegion}
-            onPress={() => onSelect(summary)}
-          />
-        )}
-      />
-    </View>
+    <FlashList
+      {...scrollResetProps}
+      data={areas}
+      keyExtractor={({ region, area }) => `${region}/${area}`}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.margins}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        query ? null : (
+          <>
+            <AreaRow label={allAreasLabel} isSelected={!filter.area} onPress={() => onSelect(undefined)} />
+            <Divider />
+          </>
+        )
+      }
+      ListEmptyComponent={
+        <AppText color="textMuted" style={styles.noMatch}>
+          {t('search.area.noMatch')}
+        </AppText>
+      }
+      renderItem={({ item: summary }) => (
+        <AreaRow
+          label={formatArea(summary)}
+          description={formatAreaDetails(summary)}
+          isSelected={summary.area === filter.area && summary.region === filter.areaRegion}
+          onPress={() => onSelect(summary)}
+        />
+      )}
+    />
   );
-}
+});
 
 interface AreaRowProps {
   label: string;

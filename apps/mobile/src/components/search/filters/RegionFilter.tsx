@@ -12,6 +12,9 @@ import { useSearchLabels } from '../useSearchLabels';
 import { AreaPicker } from './AreaPicker';
 import { RegionMap } from './RegionMap';
 
+// The chips wrap in pairs, so that a narrow screen never leaves one alone on a line.
+const REGION_PAIRS = [REGIONS.slice(0, 2), REGIONS.slice(2)];
+
 export function RegionFilter({ filter, onFilterChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,14 +36,18 @@ export function RegionFilter({ filter, onFilterChange }: FilterProps): ReactElem
         onRegionPress={region => onFilterChange(toggleFilterCriterion(filter, { kind: 'region', region }))}
       />
       <View style={styles.chips}>
-        {REGIONS.map(region => (
-          <CriterionChip
-            key={region}
-            criterion={{ kind: 'region', region }}
-            filter={filter}
-            onFilterChange={onFilterChange}
-            style={styles.chip}
-          />
+        {REGION_PAIRS.map(pair => (
+          <View key={pair.join()} style={styles.pair}>
+            {pair.map(region => (
+              <CriterionChip
+                key={region}
+                criterion={{ kind: 'region', region }}
+                filter={filter}
+                onFilterChange={onFilterChange}
+                style={styles.chip}
+              />
+            ))}
+          </View>
         ))}
       </View>
       <ListRow
@@ -70,5 +77,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.control,
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.sm },
+  pair: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 }));

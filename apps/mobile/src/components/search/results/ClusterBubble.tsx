@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { createThemedStyles, RADII, SHADOWS, SPACING } from '../../../theme';
 import { AppText } from '../../AppText';
 
-const BASE_DIAMETER = 34;
-const DIAMETER_PER_POWER_OF_TEN = 11;
+const BASE_DIAMETER = 33;
+const DIAMETER_PER_POWER_OF_TEN = 7;
 
 export function ClusterBubble({ markerCount }: { markerCount: number }): ReactElement {
   const styles = useStyles();

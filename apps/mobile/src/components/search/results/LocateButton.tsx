@@ -20,7 +20,9 @@ export function LocateButton({ onLocated }: { onLocated: (position: Coordinates)
   const isLocating = useAppSelector(state => selectLocationStatus(state) === 'locating');
 
   async function locate(): Promise<void> {
-    await dispatch(requestLocation());
+    const locationRequest = dispatch(requestLocation());
+    // A known position moves the map at once, while the newer one is being read.
+    if (!selectIslandPosition(store.getState())) await locationRequest;
     const position = selectIslandPosition(store.getState());
     if (position) return onLocated(position);
 

@@ -7,7 +7,7 @@ export const results: Translation<typeof english> = {
   sortTitle: 'Ταξινόμηση',
   sortHint: 'Αλλάζει τη σειρά',
   sorts: { relevance: 'Πιο σχετικά', distance: 'Πιο κοντινά', name: 'Αλφαβητικά', likes: 'Πιο δημοφιλή' },
-  withinRadius: 'Έως {{kilometers}} χλμ',
+  withinRadius: 'Έως {{kilometers}}\u00A0χλμ',
   pickedTime: { title: '{{day}} στις {{time}}', message: 'Βλέπετε τι είναι ανοιχτό τότε, όχι τώρα' },
   empty: {
     title: 'Κανένα εστιατόριο δεν ταιριάζει — χαλαρώστε τα φίλτρα',
@@ -17,7 +17,7 @@ export const results: Translation<typeof english> = {
     startAgain: 'Αφαιρέστε μερικά από τα παραπάνω φίλτρα ή ξεκινήστε από την αρχή.',
   },
   nothingNearby: {
-    title: 'Τίποτα σε ακτίνα {{kilometers}} χλμ',
+    title: 'Τίποτα σε ακτίνα {{kilometers}}\u00A0χλμ',
     message: 'Το πιο κοντινό είναι το «{{name}}», σε απόσταση {{distance}}.',
     showNearest: 'Δείτε τα πιο κοντινά',
   },
@@ -34,7 +34,7 @@ export const results: Translation<typeof english> = {
     openSettings: 'Άνοιγμα ρυθμίσεων',
     chooseRegion: 'Επιλέξτε νομό',
     explanation:
-      'Το Kerasma χρησιμοποιεί τη θέση σας για να βρει εστιατόρια σε ακτίνα {{kilometers}} χλμ. Η θέση σας μένει στο κινητό σας.',
+      'Το Kerasma χρησιμοποιεί τη θέση σας για να βρει εστιατόρια σε ακτίνα {{kilometers}}\u00A0χλμ. Δεν την αποστέλλει πουθενά.',
     asking: { title: 'Δείτε τι αξίζει κοντά σας' },
     denied: { title: 'Ενεργοποιήστε την τοποθεσία για να δείτε τι υπάρχει κοντά' },
     servicesOff: {

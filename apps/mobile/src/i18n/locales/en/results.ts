@@ -4,7 +4,7 @@ export const results = {
   sortTitle: 'Sort by',
   sortHint: 'Changes the order',
   sorts: { relevance: 'Best match', distance: 'Nearest first', name: 'Name A–Z', likes: 'Most liked' },
-  withinRadius: 'Within {{kilometers}} km',
+  withinRadius: 'Within {{kilometers}}\u00A0km',
   pickedTime: { title: '{{day}} at {{time}}', message: 'Showing what’s open then, not now' },
   empty: {
     title: 'No restaurants match — loosen your filters',
@@ -14,7 +14,7 @@ export const results = {
     startAgain: 'Remove a few of the filters above, or start again.',
   },
   nothingNearby: {
-    title: 'Nothing within {{kilometers}} km',
+    title: 'Nothing within {{kilometers}}\u00A0km',
     message: 'The nearest is {{name}}, {{distance}} away.',
     showNearest: 'Show the nearest',
   },
@@ -31,7 +31,7 @@ export const results = {
     openSettings: 'Open settings',
     chooseRegion: 'Choose a region',
     explanation:
-      'Kerasma uses your position to find restaurants within {{kilometers}} km. It never leaves your phone.',
+      'Kerasma uses your position to find restaurants within {{kilometers}}\u00A0km. It never leaves your phone.',
     asking: { title: 'See what’s good near you' },
     denied: { title: 'Turn on location to see what’s nearby' },
     servicesOff: {
