@@ -11,12 +11,19 @@ import { reportError } from '../plugins/errorHandler';
 import { renderMessagePage, renderRestaurantPage } from '../services/sharePage/sharePage.service';
 import { BinarySchema, IdParamsSchema } from './request';
 
-const FontParamsSchema = Type.Object({
-  family: Type.Enum(['inter', 'literata']),
-  subset: Type.Enum(['latin', 'greek']),
-});
-
 const require = createRequire(import.meta.url);
+
+const FONT_PATHS = {
+  'inter-latin.woff2': require.resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2'),
+  'inter-greek.woff2': require.resolve('@fontsource-variable/inter/files/inter-greek-wght-normal.woff2'),
+  'literata-latin.woff2':
+    require.resolve('@fontsource-variable/literata/files/literata-latin-wght-normal.woff2'),
+  'literata-greek.woff2':
+    require.resolve('@fontsource-variable/literata/files/literata-greek-wght-normal.woff2'),
+};
+const FontParamsSchema = Type.Object({
+  fileName: Type.Unsafe<keyof typeof FONT_PATHS>({ type: 'string', enum: Object.keys(FONT_PATHS) }),
+});
 
 function selectLanguage(request: FastifyRequest): Language {
   const preferredLanguage = new Negotiator(request).language([...LANGUAGES]);
@@ -61,7 +68,7 @@ export const sharePageRoutes: FastifyPluginAsyncTypebox = async app => {
   );
 
   app.get(
-    '/fonts/:family-:subset.woff2',
+    '/fonts/:fileName',
     {
       schema: {
         tags: ['Sharing'],
@@ -72,12 +79,8 @@ export const sharePageRoutes: FastifyPluginAsyncTypebox = async app => {
       },
     },
     async (request, reply) => {
-      const { family, subset } = request.params;
-      const path = require.resolve(
-        `@fontsource-variable/${family}/files/${family}-${subset}-wght-normal.woff2`,
-      );
       reply.type('font/woff2').header('cache-control', 'public, max-age=2592000');
-      return readFile(path);
+      return readFile(FONT_PATHS[request.params.fileName]);
     },
   );
 };

@@ -47,7 +47,7 @@ async function encodeSizes(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
     image
       .clone()
       .resize(PHOTO_WIDTHS.thumbnail, PHOTO_WIDTHS.thumbnail)
-      .jpeg({ quality: 70, mozjpeg: true })
+      .jpeg({ quality: 76, mozjpeg: true })
       .toBuffer(),
     image.clone().resize(getResizeOptions(PHOTO_WIDTHS.card)).jpeg({ quality: 78, mozjpeg: true }).toBuffer(),
     image.clone().jpeg({ quality: 82, progressive: true }).toBuffer(),
