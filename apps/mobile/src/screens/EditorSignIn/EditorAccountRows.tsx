@@ -21,7 +21,7 @@ export function EditorAccountRows(): ReactElement {
     requestConfirmation({
       title: t('editor.account.signOutTitle'),
       message: t('editor.account.signOutMessage'),
-      confirmLabel: t('editor.account.signOut'),
+      confirmLabel: t('editor.account.confirmSignOut'),
       onConfirm() {
         dispatch(signOutEditor());
         showToast({ message: t('editor.account.signedOut') });

@@ -11,6 +11,7 @@ export const editor: Translation<typeof english> = {
     signOut: 'Αποσύνδεση',
     signOutTitle: 'Να γίνει αποσύνδεση;',
     signOutMessage: 'Οι αλλαγές που δεν αποθηκεύσατε μένουν στο κινητό για την επόμενη σύνδεσή σας.',
+    confirmSignOut: 'Ναι, αποσύνδεση',
     signedOut: 'Αποσυνδεθήκατε',
   },
   signIn: {
@@ -58,13 +59,9 @@ export const editor: Translation<typeof english> = {
     reject: 'Απόρριψη',
     rejectTitle: 'Να απορριφθεί το «{{name}}»;',
     rejectMessage: 'Ο αποστολέας θα δει ότι δεν έγινε δεκτό. Η απόρριψη δεν αναιρείται.',
+    confirmReject: 'Ναι, απόρριψη',
     rejected: 'Το «{{name}}» απορρίφθηκε',
     mistake: 'Αναφορά λάθους',
-    mistakeTypes: {
-      wrongHours: 'Λάθος ωράριο',
-      closed: 'Έχει κλείσει',
-      wrongPosition: 'Λάθος τοποθεσία',
-    },
     empty: {
       title: 'Καμία πρόταση σε αναμονή',
       message: 'Εδώ φτάνουν τα μέρη που προτείνουν οι επισκέπτες και τα λάθη που αναφέρουν.',

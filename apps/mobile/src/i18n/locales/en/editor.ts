@@ -8,6 +8,7 @@ export const editor = {
     signOut: 'Sign out',
     signOutTitle: 'Sign out of the editor?',
     signOutMessage: 'Unsaved changes stay on this phone for your next sign-in.',
+    confirmSignOut: 'Yes, sign out',
     signedOut: 'Signed out',
   },
   signIn: {
@@ -54,13 +55,9 @@ export const editor = {
     reject: 'Reject',
     rejectTitle: 'Reject “{{name}}”?',
     rejectMessage: 'The diner will see that it wasn’t taken up. This can’t be undone.',
+    confirmReject: 'Yes, reject it',
     rejected: 'Rejected “{{name}}”',
     mistake: 'Mistake report',
-    mistakeTypes: {
-      wrongHours: 'Wrong hours',
-      closed: 'Has closed',
-      wrongPosition: 'Wrong position',
-    },
     empty: {
       title: 'No suggestions waiting',
       message: 'Places that diners suggest, and mistakes that they report, arrive here.',

@@ -26,7 +26,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
   const [rejectSuggestion, rejection] = useRejectSuggestionMutation();
   const { id, name, town, cuisine, note, contact, mistakeType } = suggestion;
   const isMistakeReport = !!suggestion.restaurantId;
-  const mistakeLabel = mistakeType && t(`editor.suggestions.mistakeTypes.${mistakeType}`);
+  const mistakeLabel = mistakeType && t(`suggestions.mistake.${mistakeType}.title`);
 
   async function acceptAndOpenForm(): Promise<void> {
     const { data, error } = await acceptSuggestion(id);
@@ -47,7 +47,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
     requestConfirmation({
       title: t('editor.suggestions.rejectTitle', { name }),
       message: t('editor.suggestions.rejectMessage'),
-      confirmLabel: t('editor.suggestions.reject'),
+      confirmLabel: t('editor.suggestions.confirmReject'),
       onConfirm: () => void sendRejection(),
     });
   }

@@ -1,0 +1,118 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { signIn, submitCredentials } from './support/signIn';
+import { pickCsvFile } from './support/spreadsheets';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+test('acceptance check 11: an accepted suggestion becomes a draft, and its diner sees "Accepted"', async ({
+  phone,
+  secondPhone,
+  page,
+  api,
+  editor,
+  t,
+}) => {
+  await api.pool.query('DELETE FROM suggestions');
+  const dinerPage = secondPhone.page;
+  await secondPhone.launch();
+  await openTab(dinerPage, t('common.tabs.more'));
+  await getButton(dinerPage, t('suggestions.form.title')).click();
+  await getField(dinerPage, t('suggestions.form.name')).fill('To Steki tou Manoli');
+  await getField(dinerPage, t('suggestions.form.town')).fill('Vamos');
+  await getButton(dinerPage, t('suggestions.form.send')).click();
+  await expect(dinerPage.getByText(t('suggestions.form.sent'))).toBeVisible();
+
+  await phone.launch();
+  await signIn(page, t, editor);
+  await openTab(page, t('editor.sections.suggestions'));
+  await getButton(page, t('editor.suggestions.accept')).click();
+
+  await expect(getField(page, t('restaurantForm.fields.name'))).toHaveValue('To Steki tou Manoli');
+  await getButton(page, t('common.back')).click();
+  await openTab(page, t('editor.sections.restaurants'));
+  await expect(page.getByRole('button', { name: 'To Steki tou Manoli' })).toContainText(
+    t('editor.restaurants.statuses.draft'),
+  );
+
+  await secondPhone.restart();
+  await openTab(dinerPage, t('common.tabs.more'));
+  await dinerPage.getByRole('button', { name: t('suggestions.list.title') }).click();
+  await expect(dinerPage.getByText(t('suggestions.status.accepted'), { exact: true })).toBeVisible();
+});
+
+test('saves a form after signing in again when the session has ended', async ({
+  phone,
+  page,
+  api,
+  editor,
+  t,
+}) => {
+  await phone.launch();
+  await signIn(page, t, editor);
+  await getButton(page, t('editor.addRestaurant')).click();
+  await getField(page, t('restaurantForm.fields.name')).fill('To Steki tou Manoli');
+  await api.pool.query('DELETE FROM editor_sessions');
+
+  await getButton(page, t('restaurantForm.saveDraft')).click();
+  await expect(page.getByText(t('editor.signIn.expiredHeading'))).toBeVisible();
+  await submitCredentials(page, t, editor);
+  await getButton(page, t('restaurantForm.saveDraft')).click();
+  await expect(page.getByText(t('restaurantForm.saved'), { exact: true })).toBeVisible();
+  await getButton(page, t('common.back')).click();
+
+  await expect(page.getByRole('button', { name: 'To Steki tou Manoli' })).toBeVisible();
+});
+
+test('removes a flagged review and blocks its author', async ({ phone, page, editor, t }) => {
+  await phone.launch();
+  await signIn(page, t, editor);
+  await openTab(page, t('editor.sections.flagged'));
+
+  await getButton(page, t('common.remove')).first().click();
+  await page.getByRole('button', { name: t('editor.flagged.removeAndBlock') }).click();
+
+  await expect(page.getByText('The owner is a crook')).toHaveCount(0);
+  await openTab(page, t('common.tabs.more'));
+  await getButton(page, t('editor.blockedAuthors.title')).click();
+  await expect(
+    getButton(page, t('editor.blockedAuthors.unblockAuthor', { name: 'Real Local' })),
+  ).toBeVisible();
+});
+
+test('imports a CSV file and lists its drafts', async ({ phone, page, editor, t }) => {
+  await phone.launch();
+  await signIn(page, t, editor);
+  await getButton(page, t('editor.spreadsheet.title')).click();
+
+  await pickCsvFile(page, t('editor.spreadsheet.chooseFile'), 'name;area\nΤο Στέκι;Vamos\nArchontiko;Zaros');
+  await getButton(page, t('editor.spreadsheet.import', { count: 2 })).click();
+  await getButton(page, t('common.done')).click();
+
+  await expect(page.getByRole('button', { name: 'Το Στέκι' })).toContainText(
+    t('editor.restaurants.statuses.draft'),
+  );
+});
+
+test('finds nothing to import in its own export', async ({ phone, page, editor, t }) => {
+  await phone.launch();
+  await signIn(page, t, editor);
+  await getButton(page, t('editor.spreadsheet.title')).click();
+  const download = page.waitForEvent('download');
+  await getButton(page, t('editor.spreadsheet.formats.csv')).click();
+
+  await pickCsvFile(page, t('editor.spreadsheet.chooseFile'), await readFile(await (await download).path()));
+
+  await expect(page.getByText(t('editor.spreadsheet.stages.noChanges.title'))).toBeVisible();
+});
