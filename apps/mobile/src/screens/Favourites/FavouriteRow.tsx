@@ -1,5 +1,5 @@
 import { getDistanceMeters } from '@kerasma/shared';
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
@@ -27,6 +27,12 @@ export const FavouriteRow = memo(function FavouriteRow({
   const restaurant = useAppSelector(state => selectRestaurant(state, favourite.restaurantId));
   const position = useAppSelector(selectIslandPosition);
   const handleRemove = (): void => removeFavourite(favourite);
+  const isSwiped = useRef(false);
+
+  // The row moves with the pointer, so the end of a swipe can also arrive as a press.
+  function handlePress(restaurantId: string): void {
+    if (!isSwiped.current) openRestaurant(restaurantId);
+  }
 
   // Screen readers get the row's own action in place of this button, which is covered until a swipe.
   const renderRemoveButton = (): ReactElement => (
@@ -40,9 +46,9 @@ export const FavouriteRow = memo(function FavouriteRow({
 
   return (
     <Swipeable
-      // FlashList reuses this component for another favourite, which must not inherit an open swipe.
-      key={favourite.restaurantId}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={renderRemoveButton}
       childrenContainerStyle={styles.row}
     >
@@ -50,7 +56,7 @@ export const FavouriteRow = memo(function FavouriteRow({
         <RestaurantRow
           restaurant={restaurant}
           distanceMeters={position && getDistanceMeters(position, restaurant)}
-          onPress={openRestaurant}
+          onPress={handlePress}
           accessibilityActions={[{ name: 'remove', label: t('common.remove') }]}
           onAccessibilityAction={handleRemove}
         />

@@ -38,7 +38,8 @@ export function FavouritesScreen(): ReactElement {
 }
 
 function renderFavourite({ item }: { item: Favourite }): ReactElement {
-  return <FavouriteRow favourite={item} />;
+  // Without the key FlashList would reuse a row, with its open swipe, for another favourite.
+  return <FavouriteRow key={item.restaurantId} favourite={item} />;
 }
 
 function FavouriteList({ favourites }: { favourites: Favourite[] }): ReactElement {

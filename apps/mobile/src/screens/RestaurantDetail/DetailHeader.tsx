@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(colors => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   background: { ...StyleSheet.absoluteFill, pointerEvents: 'none', backgroundColor: colors.background },
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
-  overPhoto: { pointerEvents: 'box-none' },
+  overPhoto: { paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   // Balances the buttons to centre the title, and gives that space up to a long title.
   spacer: { width: MIN_TOUCH_SIZE, flexShrink: 1000 },

@@ -54,5 +54,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
   },
   paragraph: { gap: SPACING.md, marginTop: SPACING.xl },
-  back: { position: 'absolute', left: SPACING.sm, height: HEADER_HEIGHT },
+  back: { position: 'absolute', left: SPACING.md, height: HEADER_HEIGHT },
 }));

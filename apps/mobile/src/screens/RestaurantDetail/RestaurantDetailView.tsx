@@ -2,7 +2,7 @@ import type { CatalogRestaurant } from '@kerasma/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { TabStrip } from '../../components/controls/TabStrip';
 import { Screen } from '../../components/layout/Screen';
 import { ReviewsPreview } from '../../components/reviews/ReviewsPreview';
@@ -34,7 +34,7 @@ export function RestaurantDetailView({
 }: RestaurantDetailViewProps): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const { headerHeight } = useHeroLayout();
+  const { headerHeight, photoHeight } = useHeroLayout();
   const sections = isPreview ? PREVIEW_SECTIONS : ALL_SECTIONS;
   const {
     scrollViewRef,
@@ -46,6 +46,12 @@ export function RestaurantDetailView({
     createLayoutHandler,
   } = useSectionScroll(sections, headerHeight);
   const isTabStripPinned = useIsScrolledPast(scrollY, pinOffset);
+
+  // iOS lets the page be pulled past its top. The photo grows to cover that gap.
+  const stretchStyle = useAnimatedStyle(() => {
+    const overscroll = Math.max(-scrollY.get(), 0);
+    return { transform: [{ translateY: -overscroll / 2 }, { scale: 1 + overscroll / photoHeight }] };
+  });
 
   const tabStrip = (
     <TabStrip
@@ -68,7 +74,9 @@ export function RestaurantDetailView({
         contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
       >
         <View onLayout={createLayoutHandler('intro')}>
-          <PhotoCarousel photoUrls={restaurant.photoUrls} />
+          <Animated.View style={stretchStyle}>
+            <PhotoCarousel photoUrls={restaurant.photoUrls} />
+          </Animated.View>
           <RestaurantSummary restaurant={restaurant} isPreview={isPreview} />
         </View>
         {tabStrip}

@@ -10,7 +10,6 @@ export function useIsScrolledPast(scrollY: SharedValue<number>, thresholdY: numb
     (isPast, wasPast) => {
       if (isPast !== wasPast) scheduleOnRN(setIsScrolledPast, isPast);
     },
-    [thresholdY],
   );
   return isScrolledPast;
 }

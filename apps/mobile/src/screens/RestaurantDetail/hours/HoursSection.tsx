@@ -25,6 +25,10 @@ export function HoursSection({ restaurant, isPreview }: HoursSectionProps): Reac
   const { formatSeason } = useFormatters();
   const today = useAppSelector(state => selectIslandTime(state).date);
   const { seasonMonths, hours, closedDateRanges } = restaurant;
+  const currentMonth = getMonthNumber(today);
+  const appliesToday =
+    seasonMonths.includes(currentMonth) &&
+    !closedDateRanges.some(({ from, to }) => from <= today && today <= to);
 
   return (
     <View style={styles.section}>
@@ -32,7 +36,7 @@ export function HoursSection({ restaurant, isPreview }: HoursSectionProps): Reac
         <SectionHeader title={t('detail.season')}>
           <AppText color="textMuted">{formatSeason(seasonMonths)}</AppText>
         </SectionHeader>
-        <SeasonStrip seasonMonths={seasonMonths} currentMonth={getMonthNumber(today)} />
+        <SeasonStrip seasonMonths={seasonMonths} currentMonth={currentMonth} />
       </View>
       <View>
         <SectionHeader title={t('detail.openingHours')}>
@@ -41,7 +45,7 @@ export function HoursSection({ restaurant, isPreview }: HoursSectionProps): Reac
           </AppText>
         </SectionHeader>
         {hours.length > 0 ? (
-          <HoursTable hours={hours} currentWeekday={getWeekday(today)} />
+          <HoursTable hours={hours} currentWeekday={appliesToday ? getWeekday(today) : undefined} />
         ) : (
           <AppText color="textMuted">
             {t(restaurant.phone ? 'detail.noHours.call' : 'detail.noHours.ask')}

@@ -16,7 +16,8 @@ function formatSpans(spans: OpeningSpan[], t: TFunction): string[] {
 
 interface HoursTableProps {
   hours: OpeningSpan[];
-  currentWeekday: number;
+  /** Absent during a closure, when a highlighted row would suggest that the restaurant opens today. */
+  currentWeekday?: number;
 }
 
 export function HoursTable({ hours, currentWeekday }: HoursTableProps): ReactElement {
