@@ -48,6 +48,8 @@ export const ReviewRow = memo(function ReviewRow({ review, onOpenMenu }: ReviewR
           </View>
         </View>
         <IconButton
+          // Focus returns here when the menu closes, and must not follow a recycled row to another review.
+          key={review.id}
           icon="more"
           iconSize={16}
           color="textMuted"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { describeFailure, hasErrorCode, toApiFailure } from '../../api/ApiFailure';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
@@ -10,9 +11,12 @@ import type { SuggestionForm } from './useSuggestionForm';
 type SendSuggestionBarProps = Omit<SuggestionForm, 'form'> & { label: string };
 
 export function SendSuggestionBar({ label, submit, isSending, error }: SendSuggestionBarProps): ReactElement {
+  // Above the keyboard, the banner would cover the focused field.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+
   return (
     <BottomBar>
-      {!!error && <SendFailureBanner error={error} />}
+      {!!error && !isKeyboardVisible && <SendFailureBanner error={error} />}
       <Button icon="send" label={label} isBusy={isSending} onPress={submit} />
     </BottomBar>
   );

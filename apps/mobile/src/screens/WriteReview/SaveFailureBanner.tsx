@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { hasErrorCode } from '../../api/ApiFailure';
 import { useGetRestaurantFeedbackQuery } from '../../api/reviews.api';
 import { Banner } from '../../components/feedback/Banner';
@@ -15,7 +16,10 @@ export function SaveFailureBanner({
   const { t } = useTranslation();
   // A failed save fetches this again, which tells the two causes of `reviewExists` apart.
   const feedback = useGetRestaurantFeedbackQuery(restaurantId);
+  // Above the keyboard, the banner would cover the focused field.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
 
+  if (isKeyboardVisible) return null;
   if (!hasErrorCode(error, 'reviewExists') || feedback.isError) return <FailureBanner error={error} />;
   if (feedback.isFetching) return null;
 

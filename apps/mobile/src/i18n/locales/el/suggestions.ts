@@ -4,8 +4,8 @@ import type { suggestions as english } from '../en/suggestions';
 export const suggestions: Translation<typeof english> = {
   form: {
     title: 'Προτείνετε ένα μαγαζί',
-    headline: 'Ξέρετε κάποιο που μας ξέφυγε;',
-    intro: 'Πείτε μας πού είναι. Οι συντάκτες του οδηγού διαβάζουν κάθε πρόταση.',
+    headline: 'Μας ξέφυγε κάποιο;',
+    intro: 'Οι συντάκτες του οδηγού διαβάζουν κάθε πρόταση.',
     name: 'Όνομα μαγαζιού',
     nameRequired: 'Γράψτε το όνομα του μαγαζιού',
     town: 'Πόλη ή χωριό',

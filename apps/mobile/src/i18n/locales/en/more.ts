@@ -6,7 +6,7 @@ export const more = {
   shake: 'Shake to suggest',
   hiddenAuthors: {
     title: 'Hidden reviewers',
-    intro: 'Their reviews are hidden on this phone only. They aren’t told.',
+    intro: 'Hidden on this phone only. They aren’t told.',
     show: 'Show',
     showAuthor: 'Show reviews by {{name}}',
     shown: 'Reviews by {{name}} are back',
@@ -35,7 +35,7 @@ export const more = {
   privacy: {
     title: 'Privacy and my data',
     headline: 'No account, no tracking',
-    intro: 'Kerasma has no adverts and no analytics. Here is everything it keeps, and where.',
+    intro: 'Kerasma has no adverts and no analytics. Here is what it keeps, and where.',
     onPhone: 'Stays on this phone',
     onServer: 'Kept by the guide',
     position: {
@@ -55,11 +55,11 @@ export const more = {
       text: 'Anyone can read them, with the name you chose and the date.',
     },
     votes: {
-      title: 'Likes, dislikes and flags',
-      text: 'Other diners see only the totals of likes and dislikes.',
+      title: 'Votes and reported reviews',
+      text: 'Other diners see only the vote totals.',
     },
     suggestions: {
-      title: 'Suggestions and reports',
+      title: 'Suggestions and corrections',
       text: 'Only you and the guide’s editors see them.',
     },
     connections:
@@ -69,7 +69,7 @@ export const more = {
       'To prevent abuse, the guide then keeps only a scrambled record of any block, of reviews that were hidden or removed (without their text), and of how many suggestions you sent today.',
     confirmTitle: 'Delete your data?',
     confirmMessage:
-      'Your likes, dislikes, reviews, flags, suggestions and drafts will be deleted for good. Your favourites and settings stay on this phone.',
+      'Your votes, reviews, reports, suggestions and drafts will be deleted for good. Your favourites and settings stay on this phone.',
     confirm: 'Delete everything',
     deleted: 'Your data has been deleted',
   },

@@ -91,7 +91,7 @@ export const reviews = {
     name: 'Your name',
     namePlaceholder: 'A first name is enough',
     text: 'Your review',
-    textPlaceholder: 'What did you eat? What should others know?',
+    textPlaceholder: 'What did you eat, and how was it?',
     tooShort: 'Write at least {{min}} characters',
     tooLong: 'Use at most {{max}} characters',
     terms: 'By posting you accept the <guidelines>review guidelines</guidelines>.',
@@ -108,7 +108,7 @@ export const reviews = {
   },
   guidelines: {
     title: 'Review guidelines',
-    headline: 'Write as you would tell a friend',
+    headline: 'Tell it as you would a friend',
     intro: 'Reviews help other diners choose a table, and they are read by the people who cooked for you.',
     firstHand: {
       title: 'Your own visit',

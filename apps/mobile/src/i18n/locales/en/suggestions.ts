@@ -1,8 +1,8 @@
 export const suggestions = {
   form: {
     title: 'Suggest a place',
-    headline: 'Know somewhere we’ve missed?',
-    intro: 'Tell us where it is. The guide’s editors read every suggestion.',
+    headline: 'Did we miss somewhere?',
+    intro: 'The guide’s editors read every suggestion.',
     name: 'Name of the place',
     nameRequired: 'Enter the name of the place',
     town: 'Town or village',
@@ -35,7 +35,7 @@ export const suggestions = {
     typeRequired: 'Choose what’s wrong',
     wrongHours: {
       title: 'Wrong hours',
-      description: 'It opens at other times or in other months',
+      description: 'The times or the season differ',
       placeholder: 'For example: closed on Mondays, opens at 18:00',
     },
     closed: {
@@ -45,7 +45,7 @@ export const suggestions = {
     },
     wrongPosition: {
       title: 'Wrong position',
-      description: 'The pin or the address leads somewhere else',
+      description: 'The pin or the address is off',
       placeholder: 'For example: it’s 200 m further on, past the church',
     },
     note: 'What should we know?',
