@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 async function openSearch(page: Page) {
@@ -7,6 +7,17 @@ async function openSearch(page: Page) {
 
 async function showResults(page: Page) {
   await page.getByRole('button', { name: /^Show results/ }).click();
+}
+
+/** A sheet slides by script, and a dropped frame makes Playwright take a moving target for a stable one. */
+async function clickInSheet(target: Locator) {
+  await expect(async () => {
+    const box = await target.boundingBox();
+    await expect(target).toBeInViewport({ ratio: 1 });
+    await target.hover();
+    expect(await target.boundingBox()).toEqual(box);
+  }).toPass();
+  await target.click();
 }
 
 /** Counts a pin as one restaurant and a cluster as the number on its bubble. */
@@ -60,11 +71,11 @@ test('picks an area and a time from the filter sheet of Results', async ({ phone
   await page.getByRole('button', { name: 'Filters' }).click();
   const sheet = page.getByRole('dialog');
 
-  await sheet.getByRole('button', { name: /^Area/ }).click();
+  await clickInSheet(sheet.getByRole('button', { name: /^Area/ }));
   await page.getByPlaceholder('Town, village or beach').fill('θερισο');
-  await page.getByRole('radio', { name: /^Theriso/ }).click();
+  await clickInSheet(page.getByRole('radio', { name: /^Theriso/ }));
   await sheet.getByRole('button', { name: 'Pick a time' }).click();
-  await page.getByRole('button', { name: /^Date/ }).click();
+  await clickInSheet(page.getByRole('button', { name: /^Date/ }));
   await page.getByTestId('date-time-picker').fill('2027-05-15');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Use this time' }).click();
@@ -80,7 +91,7 @@ test('goes from Nearby through a pin to directions', async ({ phone, page }) => 
   await page.getByRole('button', { name: 'Nearby', exact: true }).click();
   await page.getByRole('tab', { name: 'Map' }).click();
   await page.getByTestId('map').getByRole('button', { name: /, / }).first().click();
-  await page.getByRole('button', { name: 'Directions' }).click();
+  await clickInSheet(page.getByRole('button', { name: 'Directions' }));
 
   await expect.poll(() => phone.getEvents('openDirections')).toHaveLength(1);
 });

@@ -120,13 +120,16 @@ test('nearby', async ({ phone, page, t, capture }) => {
   await capture('search-nearby-list');
 });
 
-test('before the guide has arrived', async ({ phone, page, t, capture }) => {
+test('search before the guide has arrived', async ({ phone, page, t, capture }) => {
   await page.route(/\/api\/catalog/, () => undefined);
   await phone.launch();
   await page.getByRole('tab', { name: t('common.tabs.search') }).click();
   await capture('search-loading');
+});
 
-  await page.getByRole('tab', { name: t('common.tabs.discover') }).click();
+test('nearby before the guide has arrived', async ({ phone, page, t, capture }) => {
+  await page.route(/\/api\/catalog/, () => undefined);
+  await phone.launch();
   await getButton(page, t('discover.nearby')).click();
   await capture('search-nearby-loading');
 });

@@ -87,7 +87,7 @@ it('offers the nearest restaurants beyond 10 km when none is within it', async (
   expect(getListedNames()).toEqual(['Taverna 14', 'Taverna 30']);
 });
 
-it('blames the filter, not the distance, when its removal gives results', async () => {
+it('offers to remove a filter when that gives results within 10 km', async () => {
   const app = await openNearby({});
 
   await toggleChips(app, 'Sea view');
