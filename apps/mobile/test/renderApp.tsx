@@ -103,7 +103,10 @@ export async function renderApp(options: RenderAppOptions = {}) {
     async restartApp({ initialUrl }: { initialUrl?: string } = {}) {
       await setAppState('background');
       await screen.unmountAsync();
+      // clearAllTimers also rewinds the fake clock.
+      const nowMs = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
       await startApp(initialUrl);
     },
   };

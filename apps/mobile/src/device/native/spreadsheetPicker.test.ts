@@ -3,21 +3,23 @@ import { pickSpreadsheet } from './spreadsheetPicker';
 
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
+  keepLocalCopy: async () => [{ status: 'success', localUri: 'file:///cache/spreadsheet' }],
   types: {},
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
 }));
 
 const URI = 'content://documents/1';
+const COPY_URI = 'file:///cache/spreadsheet';
 
-it('returns a form part for the document', async () => {
+it('returns a form part for a local copy of the document', async () => {
   jest.mocked(pick).mockResolvedValue([{ uri: URI, name: 'guide.csv', type: 'text/csv', size: 90 }]);
 
   expect(await pickSpreadsheet()).toEqual({
     name: 'guide.csv',
-    uri: URI,
+    uri: COPY_URI,
     sizeBytes: 90,
-    formDataPart: { uri: URI, name: 'guide.csv', type: 'text/csv' },
+    formDataPart: { uri: COPY_URI, name: 'guide.csv', type: 'text/csv' },
   });
 });
 
@@ -26,7 +28,11 @@ it('fills in the metadata that a file provider leaves out', async () => {
 
   const file = await pickSpreadsheet();
 
-  expect(file?.formDataPart).toEqual({ uri: URI, name: 'spreadsheet', type: 'application/octet-stream' });
+  expect(file?.formDataPart).toEqual({
+    uri: COPY_URI,
+    name: 'spreadsheet',
+    type: 'application/octet-stream',
+  });
 });
 
 it('returns null after a cancel', async () => {
