@@ -6,26 +6,29 @@ import { TextButton } from '../../components/controls/TextButton';
 import { Banner } from '../../components/feedback/Banner';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { useRequestConfirmation } from '../../components/sheets/Confirmation';
-import { useAppNavigation } from '../../navigation/routes';
 import { selectIsOffline } from '../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsEditor } from '../../store/session.slice';
 import { SPACING } from '../../theme';
 
 interface FormNoticesProps {
   note: string | undefined;
   isRestored: boolean;
+  /** The failure's own banner then says that the phone is offline. */
+  hasFailed: boolean;
   onDiscard: () => void;
 }
 
 /** The banners at the top of every tab. */
-export function FormNotices({ note, isRestored, onDiscard }: FormNoticesProps): ReactElement | null {
+export function FormNotices({
+  note,
+  isRestored,
+  hasFailed,
+  onDiscard,
+}: FormNoticesProps): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const requestConfirmation = useRequestConfirmation();
-  const isEditor = useAppSelector(selectIsEditor);
-  const isOffline = useAppSelector(selectIsOffline);
-  if (isEditor && !isOffline && !isRestored && !note) return null;
+  const isOffline = useAppSelector(selectIsOffline) && !hasFailed;
+  if (!isOffline && !isRestored && !note) return null;
 
   function confirmDiscard(): void {
     requestConfirmation({
@@ -38,22 +41,7 @@ export function FormNotices({ note, isRestored, onDiscard }: FormNoticesProps): 
 
   return (
     <View style={styles.notices}>
-      {!isEditor && (
-        <Banner
-          icon="lock"
-          tone="warning"
-          title={t('restaurantForm.signedOut.title')}
-          message={t('restaurantForm.signedOut.message')}
-        >
-          <TextButton
-            label={t('restaurantForm.signedOut.action')}
-            textVariant="labelStrong"
-            onPress={() => navigation.navigate('EditorSignIn')}
-            style={styles.action}
-          />
-        </Banner>
-      )}
-      <OfflineBanner message={t('restaurantForm.offlineMessage')} />
+      {isOffline && <OfflineBanner message={t('restaurantForm.offlineMessage')} />}
       {isRestored && (
         <Banner
           icon="history"

@@ -36,6 +36,11 @@ export function LeaveGuard({ hasChanges, hasUploads, onDiscard }: LeaveGuardProp
     leave();
   }
 
+  const messages = [
+    hasChanges && t('restaurantForm.leave.message'),
+    hasUploads && t('restaurantForm.leave.uploadsMessage'),
+  ];
+
   return (
     <Sheet
       controller={sheet}
@@ -57,8 +62,7 @@ export function LeaveGuard({ hasChanges, hasUploads, onDiscard }: LeaveGuardProp
         </>
       }
     >
-      {hasChanges && <AppText color="textMuted">{t('restaurantForm.leave.message')}</AppText>}
-      {hasUploads && <AppText color="textMuted">{t('restaurantForm.leave.uploadsMessage')}</AppText>}
+      <AppText color="textMuted">{messages.filter(Boolean).join(' ')}</AppText>
     </Sheet>
   );
 }

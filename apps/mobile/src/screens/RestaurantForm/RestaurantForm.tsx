@@ -91,7 +91,14 @@ export function RestaurantForm({
     navigation.navigate('RestaurantPreview', { draftKey: restaurantId });
   }
 
-  const notices = <FormNotices note={note} isRestored={isRestored} onDiscard={editor.discardChanges} />;
+  const notices = (
+    <FormNotices
+      note={note}
+      isRestored={isRestored}
+      hasFailed={!!editor.failure}
+      onDiscard={editor.discardChanges}
+    />
+  );
 
   return (
     <FormProvider {...form}>

@@ -6,7 +6,6 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { openDraft, type OpenedDraft } from '../../store/editorDrafts/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsEditor } from '../../store/session.slice';
 import { FormSkeleton } from './FormSkeleton';
 import { RestaurantForm } from './RestaurantForm';
 
@@ -14,7 +13,7 @@ export function RestaurantFormScreen({ route }: ScreenProps<'RestaurantForm'>): 
   const { restaurantId, note } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isEditor = useAppSelector(selectIsEditor);
+  const editorToken = useAppSelector(state => state.session.editorToken);
   const isOnline = useAppSelector(state => state.deviceStatus.isOnline);
   const [openedDraft, setOpenedDraft] = useState<OpenedDraft>();
   const [error, setError] = useState<unknown>();
@@ -27,7 +26,7 @@ export function RestaurantFormScreen({ route }: ScreenProps<'RestaurantForm'>): 
   // A failed load is retried after a sign-in or a reconnection.
   useEffect(() => {
     if (!openedDraft) loadDraft();
-  }, [openedDraft, loadDraft, isEditor, isOnline]);
+  }, [openedDraft, loadDraft, editorToken, isOnline]);
 
   if (openedDraft) {
     return (

@@ -50,10 +50,9 @@ export const restaurantForm = {
   unpublished: 'Unpublished. Diners no longer see it.',
   deleted: 'Draft deleted',
   waitForUploads: 'Photos are still uploading. Publish when they finish.',
-  offlineMessage: 'Your changes are kept on this phone until you save.',
+  offlineMessage: 'Your changes are kept on this phone.',
   noteTitle: 'From a diner',
-  restored: { title: 'Unsaved changes restored', message: 'They are on this phone only until you save.' },
-  signedOut: { title: 'Sign in to save', message: 'Your changes are kept on this phone.', action: 'Sign in' },
+  restored: { title: 'Unsaved changes restored', message: 'Save to send them to the guide.' },
   discard: {
     action: 'Discard changes',
     title: 'Discard your changes?',

@@ -22,7 +22,7 @@ export function useFormField<Name extends FormFieldName>(
   type Value = RestaurantFormValues[Name];
   const { t } = useTranslation();
   const { getValues } = useFormContext<RestaurantFormValues>();
-  const { field, fieldState } = useController({ name });
+  const { field, formState } = useController({ name });
   const { onChange } = field;
 
   return {
@@ -33,7 +33,7 @@ export function useFormField<Name extends FormFieldName>(
     ),
     markTouched: field.onBlur,
     getError(path) {
-      const error: FieldError | undefined = path ? get(fieldState.error, path) : fieldState.error;
+      const error: FieldError | undefined = get(formState.errors, path ? `${name}.${path}` : name);
       const code = error?.type as FieldErrorCode | undefined;
       if (code === 'required' && requiredMessage) return requiredMessage;
       return code && t(`errors.field.${code}`);

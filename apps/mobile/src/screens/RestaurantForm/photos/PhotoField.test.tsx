@@ -1,0 +1,90 @@
+import { MAX_PHOTO_BYTES } from '@kerasma/shared';
+import { buildId } from '@kerasma/shared/test';
+import { screen } from '@testing-library/react-native';
+import { buildPickedFile } from '../../../../test/fakeDeviceServices';
+import { buildDraft, renderForm } from '../../../../test/restaurantFormDriver';
+
+const UPLOAD_ROUTE = 'POST /editor/photos';
+
+async function renderPhotosTab(photoUrls: string[] = []) {
+  const draft = buildDraft({ photoUrls });
+  const form = await renderForm(draft);
+  await form.selectTab('Photos');
+  return {
+    ...form,
+    getStored: () => form.server.getRestaurant(draft.id),
+    async addPhotos(...files: ReturnType<typeof buildPickedFile>[]) {
+      form.device.pickers.nextFiles = files;
+      await form.press('Add photos');
+    },
+  };
+}
+
+it('shows the progress of an upload', async () => {
+  const { server, addPhotos } = await renderPhotosTab();
+  server.setFault(UPLOAD_ROUTE, { delayMs: 5000 });
+
+  await addPhotos(buildPickedFile('a.jpg'));
+
+  expect(screen.getByRole('progressbar', { name: 'Uploading a.jpg' })).toHaveAccessibilityValue({ now: 50 });
+});
+
+it('keeps uploading on another tab', async () => {
+  const { server, addPhotos, selectTab, advanceTime, press, getStored } = await renderPhotosTab();
+  server.setFault(UPLOAD_ROUTE, { delayMs: 2000 });
+  await addPhotos(buildPickedFile('a.jpg'), buildPickedFile('b.jpg'));
+
+  await selectTab('Basics');
+  await advanceTime(5000);
+  await press('Publish');
+
+  expect(getStored()).toMatchObject({ status: 'published', photoUrls: [...server.state.photoUrls] });
+  expect(getStored().photoUrls).toHaveLength(2);
+});
+
+it('retries only the photo that failed', async () => {
+  const { server, addPhotos, press } = await renderPhotosTab();
+  server.setFaultOnce(UPLOAD_ROUTE, { failure: 'internalError' });
+  await addPhotos(buildPickedFile('a.jpg'), buildPickedFile('b.jpg'));
+
+  await press('Try again: a.jpg');
+
+  const bodies = server.getRequests(UPLOAD_ROUTE).map(request => request.body);
+  expect(bodies).toEqual([{ file: 'a.jpg' }, { file: 'b.jpg' }, { file: 'a.jpg' }]);
+  expect(screen.getByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
+});
+
+it('refuses a photo over 20 MB without sending it', async () => {
+  const { server, addPhotos } = await renderPhotosTab();
+
+  await addPhotos(buildPickedFile('large.jpg', MAX_PHOTO_BYTES + 1));
+
+  expect(screen.getByText('The photo is over 20 MB.')).toBeOnTheScreen();
+  expect(server.getRequests(UPLOAD_ROUTE)).toEqual([]);
+});
+
+it('does not add a photo that was removed during its upload', async () => {
+  const { server, addPhotos, press, advanceTime } = await renderPhotosTab();
+  server.setFault(UPLOAD_ROUTE, { delayMs: 3000 });
+  await addPhotos(buildPickedFile('a.jpg'));
+
+  await press('Remove a.jpg');
+  await advanceTime(3000);
+
+  expect(screen.queryByRole('button', { name: /^Photo 1/ })).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['Make it the cover', [2, 0, 1]],
+  ['Move earlier', [0, 2, 1]],
+  ['Remove', [0, 1]],
+])('applies "%s" to the third photo', async (action, expectedOrder) => {
+  const urls = Array.from({ length: 3 }, () => `/photos/${buildId()}`);
+  const { press, getStored } = await renderPhotosTab([...urls]);
+
+  await press('Photo 3');
+  await press(action);
+  await press('Save draft');
+
+  expect(getStored().photoUrls).toEqual(expectedOrder.map(index => urls[index]));
+});

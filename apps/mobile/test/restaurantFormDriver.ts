@@ -1,0 +1,41 @@
+import type { EditorRestaurant } from '@kerasma/shared';
+import { buildRestaurant } from '@kerasma/shared/test';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from './renderApp';
+
+const SHEET_TRANSITION_MS = 600;
+
+export function buildDraft(overrides: Partial<EditorRestaurant> = {}): EditorRestaurant {
+  return { ...buildRestaurant(), status: 'draft', rowVersion: 1, ...overrides };
+}
+
+export function getInput(label: string) {
+  return screen.getByLabelText(label);
+}
+
+/** Renders the app as an editor, and opens the form of `restaurant`, or of a new restaurant. */
+export async function renderForm(restaurant?: EditorRestaurant) {
+  const app = await renderApp({ isEditor: true, restaurants: restaurant ? [restaurant] : [] });
+
+  /** Presses the last match, which is the one on a sheet, then waits for what follows. */
+  async function press(name: string | RegExp, role = 'button') {
+    const controls = screen.getAllByRole(role, { name });
+    await app.user.press(controls[controls.length - 1]);
+    await app.advanceTime(SHEET_TRANSITION_MS);
+    await app.waitUntilIdle();
+  }
+
+  async function openForm() {
+    await press(/^Editor/, 'tab');
+    await press(restaurant ? new RegExp(restaurant.name) : 'Add a restaurant');
+  }
+
+  await openForm();
+  return {
+    ...app,
+    press,
+    openForm,
+    selectTab: (name: string) => app.user.press(screen.getByRole('tab', { name: new RegExp(`^${name}`) })),
+    fill: (label: string, text: string) => app.user.paste(getInput(label), text),
+  };
+}
