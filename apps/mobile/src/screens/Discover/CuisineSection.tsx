@@ -1,13 +1,23 @@
+import { CUISINES } from '@kerasma/shared';
+import { createSelector } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/Icon';
+import { selectRestaurants } from '../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, CUISINE_ICONS, RADII } from '../../theme';
 import { DiscoverSection } from './DiscoverSection';
-import { selectCuisineCounts } from './restaurantCounts';
 import { useOpenResults } from './useOpenResults';
+
+/** Omits the cuisines that no restaurant serves. */
+const selectCuisineCounts = createSelector([selectRestaurants], restaurants =>
+  CUISINES.map(cuisine => ({
+    cuisine,
+    count: restaurants.filter(restaurant => restaurant.cuisines.includes(cuisine)).length,
+  })).filter(({ count }) => count > 0),
+);
 
 export function CuisineSection(): ReactElement {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NEARBY_RADIUS_KILOMETERS } from '../../components/search/results/radius';
 import { ResultsSkeleton } from '../../components/search/results/ResultsSkeleton';
+import { RegionTiles } from '../../components/RegionTiles';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestLocation, selectLocationStatus } from '../../store/location.slice';
-import { RegionTiles } from './RegionTiles';
 
 /** Says why there is no position on Crete, and what to do next. */
 export function PositionPlaceholder(): ReactElement {
