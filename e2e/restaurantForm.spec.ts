@@ -61,7 +61,7 @@ test('takes a suggestion into the guide, and out of it again', async ({
   await phone.launch();
   await signIn(page, t, editor);
   await selectTab(page, 'Suggestions');
-  await getButton(page, 'Accept').first().click();
+  await getButton(page, 'Accept').last().click();
   await expect(getInput(page, 'Name')).toHaveValue('Kokkini Karekla');
   await completeDraft(page);
   await getButton(page, 'Publish').click();

@@ -163,7 +163,7 @@ test('loading, a note and a conflict', async ({ phone, page, t, api, editor, cap
 
   await form.getButton('common.back').click();
   await page.getByRole('tab', { name: t('editor.sections.suggestions') }).click();
-  await form.getButton('editor.suggestions.accept').first().click();
+  await form.getButton('editor.suggestions.accept').last().click();
   await expect(form.getInput('fields.name')).toBeVisible();
   await page.clock.fastForward(5000);
   await capture('restaurantForm-note');

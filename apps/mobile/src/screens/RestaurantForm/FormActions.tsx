@@ -28,7 +28,7 @@ export function FormActions({ editor, hasChanges, onPublish }: FormActionsProps)
       title: t('restaurantForm.confirmUnpublish.title'),
       message: t('restaurantForm.confirmUnpublish.message'),
       confirmLabel: t('restaurantForm.unpublish'),
-      onConfirm: editor.unpublish,
+      onConfirm: editor.unpublishRestaurant,
     });
   }
 
@@ -47,7 +47,7 @@ export function FormActions({ editor, hasChanges, onPublish }: FormActionsProps)
             isBusy={runningAction === 'save'}
             disabled={runningAction ? runningAction !== 'save' : !hasChanges && !failure}
             label={t('common.save')}
-            onPress={() => editor.submit('save')}
+            onPress={() => editor.submitForm('save')}
           />
         </ButtonRow>
       ) : (
@@ -56,7 +56,7 @@ export function FormActions({ editor, hasChanges, onPublish }: FormActionsProps)
             {...getStateProps('save')}
             variant="neutral"
             label={status === 'unpublished' ? t('common.save') : t('restaurantForm.saveDraft')}
-            onPress={() => editor.submit('save')}
+            onPress={() => editor.submitForm('save')}
           />
           <Button {...getStateProps('publish')} label={t('restaurantForm.publish')} onPress={onPublish} />
         </ButtonRow>

@@ -27,13 +27,13 @@ export function LeaveGuard({ hasChanges, hasUploads, onDiscard }: LeaveGuardProp
     sheet.open();
   });
 
-  function leave(): void {
+  function leaveScreen(): void {
     if (preventedAction.current) navigation.dispatch(preventedAction.current);
   }
 
   function discardAndLeave(): void {
     onDiscard();
-    leave();
+    leaveScreen();
   }
 
   const messages = [
@@ -49,7 +49,7 @@ export function LeaveGuard({ hasChanges, hasUploads, onDiscard }: LeaveGuardProp
         <>
           <Button
             label={t(hasChanges ? 'restaurantForm.leave.keep' : 'restaurantForm.leave.leave')}
-            onPress={() => sheet.closeThen(leave)}
+            onPress={() => sheet.closeThen(leaveScreen)}
           />
           {hasChanges && (
             <Button

@@ -79,9 +79,9 @@ export function RestaurantForm({
     setScrollRequest({ fieldName });
   }
 
-  function publish(): void {
+  function publishRestaurant(): void {
     const runningUpload = photoUploads.uploads.find(upload => !upload.failure);
-    if (!runningUpload) return editor.submit('publish');
+    if (!runningUpload) return editor.submitForm('publish');
     showField(runningUpload.fieldName);
     showToast({ message: t('restaurantForm.waitForUploads') });
   }
@@ -137,7 +137,7 @@ export function RestaurantForm({
           </TabScrollView>
         )}
       </ScrollRequestContext>
-      <FormActions editor={editor} hasChanges={hasChanges} onPublish={publish} />
+      <FormActions editor={editor} hasChanges={hasChanges} onPublish={publishRestaurant} />
       {!isDeleted && (
         <LeaveGuard
           hasChanges={hasChanges}

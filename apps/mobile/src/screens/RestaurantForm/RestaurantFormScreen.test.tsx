@@ -1,83 +1,83 @@
 import { screen } from '@testing-library/react-native';
-import { buildDraft, getInput, renderForm } from '../../../test/restaurantFormDriver';
+import { buildDraft, getInput, renderForm } from '../../../test/renderForm';
 
 describe('publishing', () => {
   it('acceptance check 12: refuses coordinates outside the island with a field error', async () => {
     const draft = buildDraft();
-    const { server, press, fill, selectTab } = await renderForm(draft);
+    const { server, pressControl, fillInput, selectTab } = await renderForm(draft);
     await selectTab('Location');
-    await fill('Coordinates', '37.9838, 23.7275');
+    await fillInput('Coordinates', '37.9838, 23.7275');
     await selectTab('Menu');
 
-    await press('Publish');
+    await pressControl('Publish');
 
     expect(screen.getByText('Not on Crete. Paste another point or tap the map.')).toBeOnTheScreen();
     expect(server.getRestaurant(draft.id).status).toBe('draft');
   });
 
   it('marks each tab that blocks publishing, and steps to the next invalid field', async () => {
-    const { press } = await renderForm(buildDraft({ priceLevel: undefined, photoUrls: [] }));
-    await press('Publish');
+    const { pressControl } = await renderForm(buildDraft({ priceLevel: undefined, photoUrls: [] }));
+    await pressControl('Publish');
     expect(screen.getByRole('tab', { name: 'Basics, needs attention' })).toBeSelected();
 
-    await press(/2 things to fix before publishing/);
+    await pressControl(/2 things to fix before publishing/);
 
     expect(screen.getByRole('tab', { name: 'Photos, needs attention' })).toBeSelected();
     expect(screen.getByText('Add at least one photo')).toBeOnTheScreen();
   });
 
   it('clears an error once its field is fixed', async () => {
-    const { press } = await renderForm(buildDraft({ priceLevel: undefined }));
-    await press('Publish');
+    const { pressControl } = await renderForm(buildDraft({ priceLevel: undefined }));
+    await pressControl('Publish');
 
-    await press('Moderate', 'radio');
+    await pressControl('Moderate', 'radio');
 
     expect(screen.queryByText(/to fix before publishing/)).not.toBeOnTheScreen();
   });
 
   it('publishes unsaved changes together with the restaurant', async () => {
     const draft = buildDraft();
-    const { server, press, fill } = await renderForm(draft);
-    await fill('Name', 'Kyra Maria');
+    const { server, pressControl, fillInput } = await renderForm(draft);
+    await fillInput('Name', 'Kyra Maria');
 
-    await press('Publish');
+    await pressControl('Publish');
 
     expect(server.getRestaurant(draft.id)).toMatchObject({ name: 'Kyra Maria', status: 'published' });
   });
 
   it('refuses to save a published restaurant that could not be published', async () => {
-    const { press } = await renderForm(buildDraft({ status: 'published', cuisines: ['cretan'] }));
-    await press('Cretan', 'checkbox');
+    const { pressControl } = await renderForm(buildDraft({ status: 'published', cuisines: ['cretan'] }));
+    await pressControl('Cretan', 'checkbox');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose at least one cuisine')).toBeOnTheScreen();
   });
 
   it('leads to the field that the server refuses', async () => {
-    const { server, press } = await renderForm(buildDraft());
+    const { server, pressControl } = await renderForm(buildDraft());
     server.state.photoUrls.clear();
 
-    await press('Save draft');
+    await pressControl('Save draft');
 
     expect(screen.getByText(/A photo is no longer stored/)).toBeOnTheScreen();
   });
 
   it('saves a new draft that has only a name', async () => {
-    const { server, press, fill } = await renderForm();
-    await fill('Name', 'Kyra Maria');
+    const { server, pressControl, fillInput } = await renderForm();
+    await fillInput('Name', 'Kyra Maria');
 
-    await press('Save draft');
+    await pressControl('Save draft');
 
     expect(server.state.restaurants).toMatchObject([{ name: 'Kyra Maria', status: 'draft' }]);
   });
 
   it('deletes a draft after a confirmation, and returns to the list', async () => {
-    const { server, press, fill } = await renderForm(buildDraft());
-    await fill('Name', 'Unsaved name');
+    const { server, pressControl, fillInput } = await renderForm(buildDraft());
+    await fillInput('Name', 'Unsaved name');
 
-    await press('Delete draft');
-    await press('Delete');
+    await pressControl('Delete draft');
+    await pressControl('Delete');
 
     expect(server.state.restaurants).toEqual([]);
     expect(screen.getByText('No restaurants yet')).toBeOnTheScreen();
@@ -87,13 +87,13 @@ describe('publishing', () => {
 describe('editor input', () => {
   it('stores typed contacts and coordinates in their normal form', async () => {
     const draft = buildDraft();
-    const { server, press, fill, selectTab } = await renderForm(draft);
-    await fill('Phone', '0030 28210-12345');
-    await fill('Website', 'www.example.gr');
+    const { server, pressControl, fillInput, selectTab } = await renderForm(draft);
+    await fillInput('Phone', '0030 28210-12345');
+    await fillInput('Website', 'www.example.gr');
     await selectTab('Location');
-    await fill('Coordinates', '35°30’58”N 24°01’05”E');
+    await fillInput('Coordinates', '35°30’58”N 24°01’05”E');
 
-    await press('Save draft');
+    await pressControl('Save draft');
 
     expect(server.getRestaurant(draft.id)).toMatchObject({
       phone: '+302821012345',
@@ -108,10 +108,10 @@ describe('editor input', () => {
     ['Location', 'Coordinates', '24.0181, 35.5161', 'The values look swapped. Put the latitude first.'],
     ['Basics', 'Phone', '28210 12345; 694 123 4567', 'Enter one number only'],
   ])('explains an invalid value in %s, %s', async (tab, label, text, message) => {
-    const { fill, selectTab } = await renderForm();
+    const { fillInput, selectTab } = await renderForm();
     await selectTab(tab);
 
-    await fill(label, text);
+    await fillInput(label, text);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
@@ -129,8 +129,8 @@ describe('editor input', () => {
 
 describe('unsaved work', () => {
   it('is restored after a restart without a signal', async () => {
-    const { fill, goOffline, restartApp, openForm } = await renderForm();
-    await fill('Name', 'Kyra Ma');
+    const { fillInput, goOffline, restartApp, openForm } = await renderForm();
+    await fillInput('Name', 'Kyra Ma');
     await goOffline();
 
     await restartApp();
@@ -141,14 +141,14 @@ describe('unsaved work', () => {
   });
 
   it('is still in the form after a 401 and a sign-in', async () => {
-    const { server, press, fill } = await renderForm(buildDraft());
-    await fill('Name', 'Kyra Maria');
+    const { server, pressControl, fillInput } = await renderForm(buildDraft());
+    await fillInput('Name', 'Kyra Maria');
     server.revokeEditorTokens();
 
-    await press('Save draft');
-    await fill('Email', server.editorCredentials.email);
-    await fill('Password', server.editorCredentials.password);
-    await press('Sign in');
+    await pressControl('Save draft');
+    await fillInput('Email', server.editorCredentials.email);
+    await fillInput('Password', server.editorCredentials.password);
+    await pressControl('Sign in');
 
     expect(getInput('Name')).toHaveDisplayValue('Kyra Maria');
   });
@@ -157,22 +157,22 @@ describe('unsaved work', () => {
     ['Keep for later', 'Kyra Maria'],
     ['Discard changes', 'Test Taverna'],
   ])('asks before leaving, and after "%s" reopens with the name %s', async (choice, expectedName) => {
-    const { press, fill, openForm } = await renderForm(buildDraft());
-    await fill('Name', 'Kyra Maria');
+    const { pressControl, fillInput, openForm } = await renderForm(buildDraft());
+    await fillInput('Name', 'Kyra Maria');
 
-    await press('Back');
-    await press(choice);
+    await pressControl('Back');
+    await pressControl(choice);
     await openForm();
 
     expect(getInput('Name')).toHaveDisplayValue(expectedName);
   });
 
   it('keeps what is typed while a save is in flight', async () => {
-    const { server, press, fill, advanceTime } = await renderForm(buildDraft());
+    const { server, pressControl, fillInput, advanceTime } = await renderForm(buildDraft());
     server.setFault('PUT /editor/restaurants/:id', { delayMs: 3000 });
-    await press('Save draft');
+    await pressControl('Save draft');
 
-    await fill('Name', 'Typed later');
+    await fillInput('Name', 'Typed later');
     await advanceTime(3000);
 
     expect(screen.getByText('Saved')).toBeOnTheScreen();
@@ -180,10 +180,10 @@ describe('unsaved work', () => {
   });
 
   it('is shown in the preview', async () => {
-    const { press, fill } = await renderForm();
-    await fill('Name', 'Kyra Maria');
+    const { pressControl, fillInput } = await renderForm();
+    await fillInput('Name', 'Kyra Maria');
 
-    await press('Preview');
+    await pressControl('Preview');
 
     expect(screen.getByRole('heading', { name: 'Kyra Maria' })).toBeOnTheScreen();
     expect(screen.getByText(/Cuisine · Price · Region · Coordinates · Photos/)).toBeOnTheScreen();

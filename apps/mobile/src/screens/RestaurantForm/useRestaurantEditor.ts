@@ -42,10 +42,10 @@ export interface RestaurantEditor {
   submitAction: SubmitAction | undefined;
   runningAction: EditorAction | undefined;
   failure: ApiFailure | undefined;
-  submit: (action: SubmitAction) => void;
+  submitForm: (action: SubmitAction) => void;
   /** Takes `remoteFieldNames` from the other editor's version, then submits again. */
   resolveConflict: (conflict: EditConflict, remoteFieldNames: FormFieldName[]) => void;
-  unpublish: () => void;
+  unpublishRestaurant: () => void;
   deleteDraft: () => void;
   discardChanges: () => void;
 }
@@ -107,7 +107,7 @@ export function useRestaurantEditor(initialDraft: EditorDraft, callbacks: Editor
     showToast({ message: t(`restaurantForm.${action === 'publish' ? 'published' : savedMessage}`) });
   }
 
-  function submit(action: SubmitAction): void {
+  function submitForm(action: SubmitAction): void {
     Keyboard.dismiss();
     isPublishing.current = action === 'publish';
     setSubmitAction(action);
@@ -127,13 +127,13 @@ export function useRestaurantEditor(initialDraft: EditorDraft, callbacks: Editor
     submitAction,
     runningAction,
     failure,
-    submit,
+    submitForm,
     resolveConflict({ remoteVersion }, remoteFieldNames) {
       form.reset(replaceFields(form.getValues(), remoteVersion.values, remoteFieldNames));
       dispatch(rebaseDraft(restaurantId, remoteVersion));
-      submit(submitAction ?? 'save');
+      submitForm(submitAction ?? 'save');
     },
-    unpublish: () =>
+    unpublishRestaurant: () =>
       void runAction('unpublish', async () => {
         await dispatch(changeStatus(restaurantId, 'unpublished'));
         showToast({ message: t('restaurantForm.unpublished') });

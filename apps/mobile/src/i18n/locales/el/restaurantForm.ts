@@ -95,7 +95,7 @@ export const restaurantForm: Translation<typeof english> = {
     pin: 'Θέση του εστιατορίου',
   },
   hours: {
-    hint: 'Ώρα κλεισίματος πριν από την ώρα ανοίγματος σημαίνει μετά τα μεσάνυχτα.',
+    hint: 'Για μεσημεριανή διακοπή, βάλτε δύο διαστήματα.',
     closed: 'Κλειστά',
     opens: '{{day}}, διάστημα {{number}}, ανοίγει',
     closes: '{{day}}, διάστημα {{number}}, κλείνει',

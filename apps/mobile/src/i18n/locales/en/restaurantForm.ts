@@ -88,7 +88,7 @@ export const restaurantForm = {
     pin: 'Position of the restaurant',
   },
   hours: {
-    hint: 'A closing time earlier than the opening time is after midnight.',
+    hint: 'For a midday break, add two periods to a day.',
     closed: 'Closed',
     opens: '{{day}}, period {{number}}, opens',
     closes: '{{day}}, period {{number}}, closes',

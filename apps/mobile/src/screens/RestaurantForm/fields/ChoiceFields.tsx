@@ -16,9 +16,10 @@ import { Field, type FieldProps } from '../../../components/forms/Field';
 import { formatPriceLevel } from '../../../i18n/formatters';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { FormFieldName } from '../../../store/editorDrafts/formValues';
-import { FEATURE_ICONS } from '../../../theme';
+import { FEATURE_ICONS, SPACING } from '../../../theme';
 import { toggleItem, toggleOption } from '../listEdits';
 import { FieldAnchor } from './TabScrollView';
+import { useChipColumnStyle } from './useChipColumnStyle';
 import { useFormField } from './useFormField';
 
 function ChipField({
@@ -61,6 +62,7 @@ export function CuisinesField(): ReactElement {
 
 export function PriceLevelField(): ReactElement {
   const { t } = useTranslation();
+  const chipStyle = useChipColumnStyle(PRICE_LEVELS.length);
   const { value, updateValue, getError } = useFormField(
     'priceLevel',
     t('restaurantForm.required.priceLevel'),
@@ -80,7 +82,7 @@ export function PriceLevelField(): ReactElement {
           aria-label={t(`restaurant.priceLevel.${priceLevel}`)}
           isSelected={value === priceLevel}
           onPress={() => updateValue(() => priceLevel)}
-          style={styles.priceChip}
+          style={chipStyle}
         />
       ))}
     </ChipField>
@@ -128,6 +130,5 @@ export function RegionField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  priceChip: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 8 },
-  regionChip: { flexGrow: 1, paddingHorizontal: 8 },
+  regionChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

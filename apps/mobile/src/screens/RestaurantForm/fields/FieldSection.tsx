@@ -11,15 +11,24 @@ interface FieldSectionProps extends Pick<FieldProps, 'error' | 'hint'> {
   name: FormFieldName;
   /** Shown at the right of the title. */
   accessory?: ReactNode;
+  /** False while a FieldAnchor among the children marks the invalid entry. */
+  isAnchor?: boolean;
   children: ReactNode;
 }
 
 /** A field that is too tall for a note underneath, so its hint or error follows its title. */
-export function FieldSection({ name, accessory, error, hint, children }: FieldSectionProps): ReactElement {
+export function FieldSection({
+  name,
+  accessory,
+  isAnchor,
+  error,
+  hint,
+  children,
+}: FieldSectionProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <FieldAnchor name={name}>
+    <FieldAnchor name={name} isActive={isAnchor}>
       <View>
         <SectionHeader title={t(`restaurantForm.fields.${name}`)}>{accessory}</SectionHeader>
         <Field error={error} hint={hint} style={styles.note}>

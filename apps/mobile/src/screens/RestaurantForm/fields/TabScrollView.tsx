@@ -1,4 +1,13 @@
-import { createContext, use, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
@@ -27,14 +36,24 @@ export function TabScrollView({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-export function FieldAnchor({ name, children }: { name: FormFieldName; children: ReactNode }): ReactElement {
+interface FieldAnchorProps {
+  name: FormFieldName;
+  /** Selects one of several anchors of the same field. */
+  isActive?: boolean;
+  children: ReactNode;
+}
+
+export function FieldAnchor({ name, isActive = true, children }: FieldAnchorProps): ReactElement {
   const viewRef = useRef<View>(null);
   const scrollRequest = use(ScrollRequestContext);
   const scrollToView = use(ScrollToViewContext);
 
+  const scrollIfActive = useEffectEvent(() => {
+    if (isActive && viewRef.current) scrollToView(viewRef.current);
+  });
   useEffect(() => {
-    if (scrollRequest?.fieldName === name && viewRef.current) scrollToView(viewRef.current);
-  }, [scrollRequest, name, scrollToView]);
+    if (scrollRequest?.fieldName === name) scrollIfActive();
+  }, [scrollRequest, name]);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.anchor}>

@@ -1,5 +1,5 @@
 import { WEEKDAYS_FROM_MONDAY, type OpeningSpan } from '@kerasma/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -10,25 +10,30 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import type { SheetController } from '../../../components/sheets/useSheet';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING } from '../../../theme';
+import { useChipColumnStyle } from '../fields/useChipColumnStyle';
 import { toggleItem } from '../listEdits';
+import type { CopySelection } from './copyHours';
 
 interface CopyHoursSheetProps {
   controller: SheetController;
-  sourceWeekday: number;
+  selection: CopySelection;
   sourceSpans: OpeningSpan[];
-  onCopy: (targetWeekdays: number[]) => void;
+  onSelectionChange: (selection: CopySelection) => void;
+  onCopy: () => void;
 }
 
 export function CopyHoursSheet({
   controller,
-  sourceWeekday,
+  selection,
   sourceSpans,
+  onSelectionChange,
   onCopy,
 }: CopyHoursSheetProps): ReactElement {
+  const { sourceWeekday, targetWeekdays } = selection;
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
-  const otherWeekdays: number[] = WEEKDAYS_FROM_MONDAY.filter(weekday => weekday !== sourceWeekday);
-  const [targetWeekdays, setTargetWeekdays] = useState(otherWeekdays);
+  const chipStyle = useChipColumnStyle(3);
+  const otherWeekdays = WEEKDAYS_FROM_MONDAY.filter(weekday => weekday !== sourceWeekday);
   const hours = sourceSpans.map(span => `${span.opens}–${span.closes}`).join(', ');
 
   return (
@@ -40,7 +45,7 @@ export function CopyHoursSheet({
           label={t('restaurantForm.hours.copyConfirm', { count: targetWeekdays.length })}
           disabled={targetWeekdays.length === 0}
           onPress={() => {
-            onCopy(targetWeekdays);
+            onCopy();
             controller.close();
           }}
         />
@@ -55,8 +60,10 @@ export function CopyHoursSheet({
             key={weekday}
             label={formatWeekday(weekday)}
             isSelected={targetWeekdays.includes(weekday)}
-            onPress={() => setTargetWeekdays(toggleItem(targetWeekdays, weekday))}
-            style={styles.day}
+            onPress={() =>
+              onSelectionChange({ sourceWeekday, targetWeekdays: toggleItem(targetWeekdays, weekday) })
+            }
+            style={chipStyle}
           />
         ))}
       </ChipGroup>
@@ -66,5 +73,4 @@ export function CopyHoursSheet({
 
 const styles = StyleSheet.create({
   message: { marginBottom: SPACING.lg },
-  day: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.xs },
 });

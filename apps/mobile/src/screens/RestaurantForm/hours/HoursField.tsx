@@ -10,9 +10,10 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { sortHours } from '../../../store/editorDrafts/formValues';
 import { SPACING } from '../../../theme';
 import { FieldSection } from '../fields/FieldSection';
+import { FieldAnchor } from '../fields/TabScrollView';
 import { useFormField } from '../fields/useFormField';
 import { removeItem, updateItem } from '../listEdits';
-import { copyHours } from './copyHours';
+import { copyHours, getDefaultCopySelection, type CopySelection } from './copyHours';
 import { CopyHoursSheet } from './CopyHoursSheet';
 import { SpanRow } from './SpanRow';
 
@@ -23,11 +24,14 @@ export function HoursField(): ReactElement {
   const { formatWeekday } = useFormatters();
   const { value, updateValue, getError } = useFormField('hours');
   const copySheet = useSheet();
-  const [sourceWeekday, setSourceWeekday] = useState<number>();
+  const [copySelection, setCopySelection] = useState<CopySelection>();
+  const firstInvalidSpan = value.find(
+    (_, index) => getError(`${index}.opens`) ?? getError(`${index}.closes`),
+  );
 
   function openCopySheet(weekday: number): void {
     Keyboard.dismiss();
-    setSourceWeekday(weekday);
+    setCopySelection(getDefaultCopySelection(value, weekday));
     copySheet.open();
   }
 
@@ -38,7 +42,7 @@ export function HoursField(): ReactElement {
       .filter(({ span }) => span.weekday === weekday);
 
     return (
-      <View key={weekday} style={entries.length > 0 && styles.openDay}>
+      <View style={entries.length > 0 && styles.openDay}>
         <View style={styles.dayHeader}>
           <View style={styles.dayLabels}>
             <AppText variant="bodyStrong">{day}</AppText>
@@ -83,15 +87,26 @@ export function HoursField(): ReactElement {
   }
 
   return (
-    <FieldSection name="hours" hint={t('restaurantForm.hours.hint')} error={getError()}>
-      <RowGroup>{WEEKDAYS_FROM_MONDAY.map(renderDay)}</RowGroup>
-      {sourceWeekday !== undefined && (
+    <FieldSection
+      name="hours"
+      isAnchor={!firstInvalidSpan}
+      hint={t('restaurantForm.hours.hint')}
+      error={getError()}
+    >
+      <RowGroup>
+        {WEEKDAYS_FROM_MONDAY.map(weekday => (
+          <FieldAnchor key={weekday} name="hours" isActive={weekday === firstInvalidSpan?.weekday}>
+            {renderDay(weekday)}
+          </FieldAnchor>
+        ))}
+      </RowGroup>
+      {copySelection && (
         <CopyHoursSheet
-          key={sourceWeekday}
           controller={copySheet}
-          sourceWeekday={sourceWeekday}
-          sourceSpans={value.filter(span => span.weekday === sourceWeekday)}
-          onCopy={targetWeekdays => updateValue(hours => copyHours(hours, sourceWeekday, targetWeekdays))}
+          selection={copySelection}
+          sourceSpans={value.filter(span => span.weekday === copySelection.sourceWeekday)}
+          onSelectionChange={setCopySelection}
+          onCopy={() => updateValue(hours => copyHours(hours, copySelection))}
         />
       )}
     </FieldSection>

@@ -1,19 +1,19 @@
 import { MONTHS } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { TextButton } from '../../../components/controls/TextButton';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { SPACING } from '../../../theme';
 import { FieldSection } from '../fields/FieldSection';
+import { useChipColumnStyle } from '../fields/useChipColumnStyle';
 import { useFormField } from '../fields/useFormField';
 import { toggleOption } from '../listEdits';
 
 export function SeasonField(): ReactElement {
   const { t } = useTranslation();
   const { formatMonth, formatSeason } = useFormatters();
+  const chipStyle = useChipColumnStyle(4);
   const requiredMessage = t('restaurantForm.required.seasonMonths');
   const { value, updateValue, getError } = useFormField('seasonMonths', requiredMessage);
   const isAllYear = value.length === MONTHS.length;
@@ -38,14 +38,10 @@ export function SeasonField(): ReactElement {
             aria-label={formatMonth(month)}
             isSelected={value.includes(month)}
             onPress={() => updateValue(months => toggleOption(MONTHS, months, month))}
-            style={styles.month}
+            style={chipStyle}
           />
         ))}
       </ChipGroup>
     </FieldSection>
   );
 }
-
-const styles = StyleSheet.create({
-  month: { flexGrow: 1, minWidth: '22%', paddingHorizontal: SPACING.sm },
-});

@@ -58,6 +58,7 @@ export function SpanRow({ span, spanNumber, errors, onChange, onRemove }: SpanRo
         <View style={styles.time}>
           <InputBox
             {...getInputProps('opens')}
+            autoFocus={span.opens === '' && span.closes === ''}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => closesRef.current?.focus()}

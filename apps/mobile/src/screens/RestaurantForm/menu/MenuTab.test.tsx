@@ -1,6 +1,6 @@
 import type { MenuItem } from '@kerasma/shared';
 import { screen } from '@testing-library/react-native';
-import { buildDraft, renderForm } from '../../../../test/restaurantFormDriver';
+import { buildDraft, renderForm } from '../../../../test/renderForm';
 
 const DAKOS = { section: 'Starters', name: 'Dakos' };
 const LAMB = { section: 'Mains', name: 'Lamb' };
@@ -13,26 +13,26 @@ async function renderMenuTab(menu: MenuItem[]) {
   return {
     ...form,
     async saveMenu() {
-      await form.press('Save draft');
+      await form.pressControl('Save draft');
       return form.server.getRestaurant(draft.id).menu;
     },
   };
 }
 
 it('stores a new section and its dishes in both languages', async () => {
-  const { press, fill, saveMenu } = await renderMenuTab([]);
-  await press('Add section');
-  await fill('Section name', 'Starters');
-  await fill('Section name in Greek', 'Ορεκτικά');
-  await press('Done');
+  const { pressControl, fillInput, saveMenu } = await renderMenuTab([]);
+  await pressControl('Add section');
+  await fillInput('Section name', 'Starters');
+  await fillInput('Section name in Greek', 'Ορεκτικά');
+  await pressControl('Done');
 
-  await press('Add dish: Starters');
-  await fill('Dish name', 'Dakos');
-  await fill('Dish name in Greek', 'Ντάκος');
-  await fill('Price in euros', '12,50');
-  await press('Add another');
-  await fill('Dish name', 'Fava');
-  await press('Done');
+  await pressControl('Add dish: Starters');
+  await fillInput('Dish name', 'Dakos');
+  await fillInput('Dish name in Greek', 'Ντάκος');
+  await fillInput('Price in euros', '12,50');
+  await pressControl('Add another');
+  await fillInput('Dish name', 'Fava');
+  await pressControl('Done');
 
   const section = { section: 'Starters', sectionGreek: 'Ορεκτικά' };
   expect(await saveMenu()).toEqual([
@@ -42,20 +42,20 @@ it('stores a new section and its dishes in both languages', async () => {
 });
 
 it('marks a dish whose price cannot be read', async () => {
-  const { press, fill } = await renderMenuTab([DAKOS]);
-  await press(/^Dakos/);
-  await fill('Price in euros', '1.250');
+  const { pressControl, fillInput } = await renderMenuTab([DAKOS]);
+  await pressControl(/^Dakos/);
+  await fillInput('Price in euros', '1.250');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByRole('button', { name: 'Dakos' })).toHaveTextContent(/Enter a price like 12.50/);
 });
 
 it('drops a dish in which nothing was typed', async () => {
-  const { press } = await renderMenuTab([DAKOS]);
-  await press('Add dish: Starters');
+  const { pressControl } = await renderMenuTab([DAKOS]);
+  await pressControl('Add dish: Starters');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByText('1 dish')).toBeOnTheScreen();
 });
@@ -65,20 +65,20 @@ it.each([
   ['Move up: Lamb', [DAKOS, { ...LAMB, section: 'Starters' }]],
   ['Move down: Dakos', [{ ...DAKOS, section: 'Mains' }, LAMB]],
 ])('reorders with "%s"', async (buttonName, expectedMenu) => {
-  const { press, saveMenu } = await renderMenuTab([DAKOS, LAMB]);
-  await press('Reorder');
+  const { pressControl, saveMenu } = await renderMenuTab([DAKOS, LAMB]);
+  await pressControl('Reorder');
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(await saveMenu()).toEqual(expectedMenu);
 });
 
 it('undoes the removal of the only dish of a section', async () => {
-  const { press, saveMenu } = await renderMenuTab([DAKOS, LAMB]);
-  await press(/^Dakos/);
-  await press('Remove dish');
+  const { pressControl, saveMenu } = await renderMenuTab([DAKOS, LAMB]);
+  await pressControl(/^Dakos/);
+  await pressControl('Remove dish');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await saveMenu()).toEqual([DAKOS, LAMB]);
 });

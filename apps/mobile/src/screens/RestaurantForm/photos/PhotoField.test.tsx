@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES } from '@kerasma/shared';
 import { buildId } from '@kerasma/shared/test';
 import { screen } from '@testing-library/react-native';
 import { buildPickedFile } from '../../../../test/fakeDeviceServices';
-import { buildDraft, renderForm } from '../../../../test/restaurantFormDriver';
+import { buildDraft, renderForm } from '../../../../test/renderForm';
 
 const UPLOAD_ROUTE = 'POST /editor/photos';
 
@@ -15,7 +15,7 @@ async function renderPhotosTab(photoUrls: string[] = []) {
     getStored: () => form.server.getRestaurant(draft.id),
     async addPhotos(...files: ReturnType<typeof buildPickedFile>[]) {
       form.device.pickers.nextFiles = files;
-      await form.press('Add photos');
+      await form.pressControl('Add photos');
     },
   };
 }
@@ -30,24 +30,24 @@ it('shows the progress of an upload', async () => {
 });
 
 it('keeps uploading on another tab', async () => {
-  const { server, addPhotos, selectTab, advanceTime, press, getStored } = await renderPhotosTab();
+  const { server, addPhotos, selectTab, advanceTime, pressControl, getStored } = await renderPhotosTab();
   server.setFault(UPLOAD_ROUTE, { delayMs: 2000 });
   await addPhotos(buildPickedFile('a.jpg'), buildPickedFile('b.jpg'));
 
   await selectTab('Basics');
   await advanceTime(5000);
-  await press('Publish');
+  await pressControl('Publish');
 
   expect(getStored()).toMatchObject({ status: 'published', photoUrls: [...server.state.photoUrls] });
   expect(getStored().photoUrls).toHaveLength(2);
 });
 
 it('retries only the photo that failed', async () => {
-  const { server, addPhotos, press } = await renderPhotosTab();
+  const { server, addPhotos, pressControl } = await renderPhotosTab();
   server.setFaultOnce(UPLOAD_ROUTE, { failure: 'internalError' });
   await addPhotos(buildPickedFile('a.jpg'), buildPickedFile('b.jpg'));
 
-  await press('Try again: a.jpg');
+  await pressControl('Try again: a.jpg');
 
   const bodies = server.getRequests(UPLOAD_ROUTE).map(request => request.body);
   expect(bodies).toEqual([{ file: 'a.jpg' }, { file: 'b.jpg' }, { file: 'a.jpg' }]);
@@ -64,11 +64,11 @@ it('refuses a photo over 20 MB without sending it', async () => {
 });
 
 it('does not add a photo that was removed during its upload', async () => {
-  const { server, addPhotos, press, advanceTime } = await renderPhotosTab();
+  const { server, addPhotos, pressControl, advanceTime } = await renderPhotosTab();
   server.setFault(UPLOAD_ROUTE, { delayMs: 3000 });
   await addPhotos(buildPickedFile('a.jpg'));
 
-  await press('Remove a.jpg');
+  await pressControl('Remove a.jpg');
   await advanceTime(3000);
 
   expect(screen.queryByRole('button', { name: /^Photo 1/ })).not.toBeOnTheScreen();
@@ -80,11 +80,11 @@ it.each([
   ['Remove', [0, 1]],
 ])('applies "%s" to the third photo', async (action, expectedOrder) => {
   const urls = Array.from({ length: 3 }, () => `/photos/${buildId()}`);
-  const { press, getStored } = await renderPhotosTab([...urls]);
+  const { pressControl, getStored } = await renderPhotosTab([...urls]);
 
-  await press('Photo 3');
-  await press(action);
-  await press('Save draft');
+  await pressControl('Photo 3');
+  await pressControl(action);
+  await pressControl('Save draft');
 
   expect(getStored().photoUrls).toEqual(expectedOrder.map(index => urls[index]));
 });

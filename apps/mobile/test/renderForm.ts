@@ -18,7 +18,7 @@ export async function renderForm(restaurant?: EditorRestaurant) {
   const app = await renderApp({ isEditor: true, restaurants: restaurant ? [restaurant] : [] });
 
   /** Presses the last match, which is the one on a sheet, then waits for what follows. */
-  async function press(name: string | RegExp, role = 'button') {
+  async function pressControl(name: string | RegExp, role = 'button') {
     const controls = screen.getAllByRole(role, { name });
     await app.user.press(controls[controls.length - 1]);
     await app.advanceTime(SHEET_TRANSITION_MS);
@@ -26,16 +26,16 @@ export async function renderForm(restaurant?: EditorRestaurant) {
   }
 
   async function openForm() {
-    await press(/^Editor/, 'tab');
-    await press(restaurant ? new RegExp(restaurant.name) : 'Add a restaurant');
+    await pressControl(/^Editor/, 'tab');
+    await pressControl(restaurant ? new RegExp(restaurant.name) : 'Add a restaurant');
   }
 
   await openForm();
   return {
     ...app,
-    press,
+    pressControl,
     openForm,
     selectTab: (name: string) => app.user.press(screen.getByRole('tab', { name: new RegExp(`^${name}`) })),
-    fill: (label: string, text: string) => app.user.paste(getInput(label), text),
+    fillInput: (label: string, text: string) => app.user.paste(getInput(label), text),
   };
 }
