@@ -19,6 +19,18 @@ import { getFittingFontSize, LINE_HEIGHT_EM } from './getFittingFontSize';
 /** The driver reads this, so it is Greek in every language of the app. */
 const GREEK_REQUEST = 'Παρακαλώ, πηγαίνετέ με σε αυτό το εστιατόριο:';
 
+interface TextLimits {
+  /** Of the screen's height. */
+  screenFraction: number;
+  maxFontSize: number;
+}
+
+const TEXT_LIMITS = {
+  name: { screenFraction: 0.22, maxFontSize: 60 },
+  address: { screenFraction: 0.18, maxFontSize: 40 },
+  locality: { screenFraction: 0.08, maxFontSize: 26 },
+} satisfies Record<string, TextLimits>;
+
 export function GreekAddressScreen({ route: { params } }: ScreenProps<'GreekAddress'>): ReactElement {
   const { t } = useTranslation();
   const restaurant = useAppSelector(state => selectRestaurant(state, params.restaurantId));
@@ -47,7 +59,7 @@ function GreekAddress({ restaurant }: { restaurant: CatalogRestaurant }): ReactE
     .filter(part => part && !address.includes(part))
     .join(', ');
 
-  function getTextStyle(text: string, screenFraction: number, maxFontSize: number): TextStyle {
+  function getTextStyle(text: string, { screenFraction, maxFontSize }: TextLimits): TextStyle {
     const width = screenSize.width - 2 * SCREEN_MARGIN;
     const fontSize = getFittingFontSize(text, {
       width,
@@ -69,7 +81,7 @@ function GreekAddress({ restaurant }: { restaurant: CatalogRestaurant }): ReactE
           variant="serifTitle"
           allowFontScaling={false}
           accessibilityLanguage="el"
-          style={getTextStyle(name, 0.22, 60)}
+          style={getTextStyle(name, TEXT_LIMITS.name)}
         >
           {name}
         </AppText>
@@ -80,7 +92,7 @@ function GreekAddress({ restaurant }: { restaurant: CatalogRestaurant }): ReactE
               variant="pageTitle"
               allowFontScaling={false}
               accessibilityLanguage="el"
-              style={getTextStyle(address, 0.18, 40)}
+              style={getTextStyle(address, TEXT_LIMITS.address)}
             >
               {address}
             </AppText>
@@ -90,7 +102,7 @@ function GreekAddress({ restaurant }: { restaurant: CatalogRestaurant }): ReactE
               variant="bodyLarge"
               allowFontScaling={false}
               accessibilityLanguage="el"
-              style={getTextStyle(locality, 0.08, 30)}
+              style={getTextStyle(locality, TEXT_LIMITS.locality)}
             >
               {locality}
             </AppText>

@@ -64,7 +64,9 @@ export function RegionPhotosSection(): ReactElement {
       {unsavedSizes.length > 1 && !isOffline && (
         <Button
           icon="download"
-          label={t('offlineGuide.saveAll', { size: formatSize(unsavedBytes) })}
+          label={t(savedRegions.length > 0 ? 'offlineGuide.saveRest' : 'offlineGuide.saveAll', {
+            size: formatSize(unsavedBytes),
+          })}
           onPress={() => dispatch(regionsSaved(unsavedSizes.map(size => size.region)))}
         />
       )}

@@ -3,11 +3,11 @@ import type { offlineGuide as english } from '../en/offlineGuide';
 
 export const offlineGuide: Translation<typeof english> = {
   title: 'Οδηγός χωρίς σύνδεση',
-  size: { megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  size: { megabytes: '{{value}}\u00A0MB', gigabytes: '{{value}}\u00A0GB' },
   text: {
     title: 'Τα κείμενα είναι ήδη στο κινητό σας',
-    message_one: '{{count, number}} εστιατόριο, με ωράριο, μενού και οδηγίες.',
-    message_other: '{{count, number}} εστιατόρια, με ωράρια, μενού και οδηγίες.',
+    message_one: '{{count, number}} εστιατόριο με ωράριο και μενού',
+    message_other: '{{count, number}} εστιατόρια με ωράρια και μενού',
     updatedToday: 'Ενημερώθηκε σήμερα, {{time}}',
     updatedYesterday: 'Ενημερώθηκε χθες, {{time}}',
     updatedOn: 'Τελευταία ενημέρωση: {{date}}',
@@ -19,11 +19,12 @@ export const offlineGuide: Translation<typeof english> = {
     'Αποθηκεύστε μια περιοχή για να βλέπετε φωτογραφίες και καταλόγους χωρίς σήμα. Προτιμήστε Wi-Fi.',
   favouritesNote: 'Οι φωτογραφίες των αγαπημένων σας αποθηκεύονται πάντα.',
   offline: 'Για να αποθηκεύσετε φωτογραφίες χρειάζεστε σήμα',
+  saveRest: 'Η υπόλοιπη Κρήτη · {{size}}',
   saveAll: 'Όλη η Κρήτη · {{size}}',
-  photoCount_one: '{{count, number}} φωτογραφία',
-  photoCount_other: '{{count, number}} φωτογραφίες',
+  photoCount_one: '{{count, number}} φωτο',
+  photoCount_other: '{{count, number}} φωτο',
   noPhotos: 'Χωρίς εστιατόρια ακόμη',
-  saved: 'Αποθηκεύτηκε',
+  saved: 'Στο κινητό',
   progress: '{{storedCount, number}} από {{photoCount, number}}',
   progressLabel: 'Αποθήκευση σε εξέλιξη: {{region}}',
   failure: {

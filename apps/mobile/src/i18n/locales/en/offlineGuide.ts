@@ -1,10 +1,10 @@
 export const offlineGuide = {
   title: 'Save guide for offline',
-  size: { megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  size: { megabytes: '{{value}}\u00A0MB', gigabytes: '{{value}}\u00A0GB' },
   text: {
     title: 'The text is already on this phone',
-    message_one: '{{count, number}} restaurant, with hours, menu and directions.',
-    message_other: '{{count, number}} restaurants, with hours, menus and directions.',
+    message_one: '{{count, number}} restaurant with its hours and menu',
+    message_other: '{{count, number}} restaurants with hours and menus',
     updatedToday: 'Updated today at {{time}}',
     updatedYesterday: 'Updated yesterday at {{time}}',
     updatedOn: 'Updated on {{date}}',
@@ -15,6 +15,7 @@ export const offlineGuide = {
   photosMessage: 'Save a region to see its photos and printed menus with no signal. Wi-Fi is best.',
   favouritesNote: 'Photos of your favourites are always saved.',
   offline: 'Saving photos needs a signal',
+  saveRest: 'Save the rest of Crete · {{size}}',
   saveAll: 'Save all of Crete · {{size}}',
   photoCount_one: '{{count, number}} photo',
   photoCount_other: '{{count, number}} photos',
