@@ -3,9 +3,10 @@ import type { Language, Region } from '../constants';
 import { getDistanceMeters } from '../geo';
 import { isOpenAt } from '../hours';
 import { getLocalizedText } from '../labels';
-import type { CatalogRestaurant } from '../schemas';
+import type { CatalogRestaurant, VoteCounts } from '../schemas';
 import { summarizeAreas, type AreaSummary } from './areas';
 import { createCatalogText, indexRestaurant, type CatalogText } from './catalogText';
+import { getLikeScore, NO_VOTES } from './likes';
 import { sortByKey } from './sortByKey';
 import { findTextMatches, type TextMatches } from './textMatches';
 
@@ -21,7 +22,7 @@ export type RestaurantPredicate = (restaurant: CatalogRestaurant, restaurantInde
 
 /**
  * Each function computes its result on first use and keeps it until its arguments change. Between two keystrokes
- * the position, the minute and the language rarely do.
+ * the position, the minute, the vote counts and the language rarely do.
  */
 export interface CatalogIndex {
   readonly restaurants: readonly CatalogRestaurant[];
@@ -33,6 +34,7 @@ export interface CatalogIndex {
   getDistances: (lat: number, lng: number) => number[];
   getIdOrder: () => IndexedRestaurant[];
   getDistanceOrder: (lat: number, lng: number) => IndexedRestaurant[];
+  getLikeOrder: (voteCountsById: Record<string, VoteCounts>) => IndexedRestaurant[];
   getNameOrder: (language: Language) => IndexedRestaurant[];
 }
 
@@ -63,6 +65,12 @@ export function createCatalogIndex(restaurants: readonly CatalogRestaurant[]): C
       const distances = index.getDistances(lat, lng);
       return sortByKey(index.getIdOrder(), ({ restaurantIndex }) => distances[restaurantIndex] ?? Infinity);
     }),
+    getLikeOrder: memoizeOne(voteCountsById =>
+      sortByKey(
+        index.getIdOrder(),
+        ({ restaurant }) => -getLikeScore(voteCountsById[restaurant.id] ?? NO_VOTES),
+      ),
+    ),
     getNameOrder: memoizeOne(language => {
       const collator = new Intl.Collator(language);
       const getName = ({ restaurant }: IndexedRestaurant): string =>

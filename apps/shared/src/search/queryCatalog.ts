@@ -3,7 +3,6 @@ import type { Coordinates } from '../geo';
 import type { CatalogRestaurant, MenuItem, VoteCounts } from '../schemas';
 import type { CatalogIndex, IndexedRestaurant } from './catalogIndex';
 import { createOpenPredicate, listFilterPredicates } from './filterPredicate';
-import { getLikeScore, NO_VOTES } from './likes';
 import {
   listFilterCriteria,
   removeFilterCriterion,
@@ -67,16 +66,15 @@ function findSortedMatches(index: CatalogIndex, query: CatalogQuery): IndexedRes
     return findMatches(index, query, index.getDistanceOrder(origin.lat, origin.lng));
   if (sort === 'name') return findMatches(index, query, index.getNameOrder(language));
 
-  const matches = findMatches(index, query, index.getIdOrder());
-  const getScore = ({ id }: CatalogRestaurant): number => getLikeScore(voteCountsById[id] ?? NO_VOTES);
-  if (sort === 'likes') return sortByKey(matches, ({ restaurant }) => -getScore(restaurant));
+  const matches = findMatches(index, query, index.getLikeOrder(voteCountsById));
+  if (sort === 'likes') return matches;
 
-  // The text score is an integer and the like score is below 1, so each term only breaks ties of the one before.
+  // The text score is an integer, so being open only breaks its ties. The remaining ties keep the like order.
   const textScores = getTextMatches(index, filter)?.scores;
   const isOpen = createOpenPredicate(index, filter.openAt ? new Date(filter.openAt) : now);
   return sortByKey(matches, ({ restaurant, restaurantIndex }) => {
     const textScore = textScores?.[restaurantIndex] ?? 0;
-    return -(2 * textScore + (isOpen(restaurant, restaurantIndex) ? 1 : 0) + getScore(restaurant));
+    return -(2 * textScore + (isOpen(restaurant, restaurantIndex) ? 1 : 0));
   });
 }
 

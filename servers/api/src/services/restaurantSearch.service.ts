@@ -8,6 +8,7 @@ import {
   type SortOrder,
 } from '@kerasma/shared';
 import { getVoteCounts, type CatalogSnapshot } from './catalog.service';
+import type { CatalogContent } from './catalogContent';
 
 interface RestaurantSearch extends Partial<SearchFilter> {
   ids?: string[];
@@ -15,15 +16,17 @@ interface RestaurantSearch extends Partial<SearchFilter> {
   language: Language;
 }
 
+function findRestaurants({ entriesById }: CatalogContent, ids: string[]): CatalogRestaurant[] {
+  const distinctIds = new Set(ids.map(id => id.toLowerCase()));
+  return [...distinctIds].flatMap(id => entriesById.get(id)?.restaurant ?? []);
+}
+
 export function searchRestaurants(
   { content, voteCountsById }: CatalogSnapshot,
   { ids, sort, language, ...criteria }: RestaurantSearch,
   now: Date,
 ): CatalogRestaurant[] {
-  const requestedIds = ids && new Set(ids.map(id => id.toLowerCase()));
-  const index = requestedIds
-    ? createCatalogIndex(content.index.restaurants.filter(restaurant => requestedIds.has(restaurant.id)))
-    : content.index;
+  const index = ids ? createCatalogIndex(findRestaurants(content, ids)) : content.index;
   const filter = { ...EMPTY_SEARCH_FILTER, ...criteria };
   return queryCatalog(index, { filter, sort, language, now, voteCountsById }).map(
     result => result.restaurant,
