@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.xs,
     paddingHorizontal: SCREEN_MARGIN,
