@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TabStrip } from '../../components/controls/TabStrip';
 import { Touchable } from '../../components/controls/Touchable';
 import { Banner } from '../../components/feedback/Banner';
@@ -30,6 +31,8 @@ export function FormTabStrip({
 }: FormTabStripProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState();
+  // On a small phone the summary and the keyboard together would leave no room for the field.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const invalidFields = getFieldNames(Object.keys(errors));
   const nextField =
     invalidFields[invalidFields.findIndex(name => name === shownField) + 1] ?? invalidFields[0];
@@ -46,7 +49,7 @@ export function FormTabStrip({
           hasError: invalidFields.some(name => TAB_BY_FIELD[name] === value),
         }))}
       />
-      {submitAction && nextField && (
+      {submitAction && nextField && !isKeyboardVisible && (
         <Touchable
           accessibilityHint={t('restaurantForm.showNextError')}
           onPress={() => onShowField(nextField)}

@@ -2,7 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { TextButton } from '../../components/controls/TextButton';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/controls/Touchable';
 import { useShowToast } from '../../components/feedback/Toast';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useSheet } from '../../components/sheets/useSheet';
@@ -11,7 +12,7 @@ import { selectHasEditorDraft } from '../../store/editorDrafts.slice';
 import type { EditConflict, OpenedDraft } from '../../store/editorDrafts/draftThunks';
 import type { FormFieldName } from '../../store/editorDrafts/formValues';
 import { useAppSelector } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { BasicsFields } from './BasicsFields';
 import { ConflictSheet } from './conflict/ConflictSheet';
 import { ScrollRequestContext, type ScrollRequest } from './fields/ScrollRequestContext';
@@ -103,7 +104,11 @@ export function RestaurantForm({
   return (
     <FormProvider {...form}>
       <ScreenHeader title={t(editor.status ? 'restaurantForm.editTitle' : 'restaurantForm.newTitle')}>
-        <TextButton label={t('restaurantForm.preview.title')} onPress={openPreview} style={styles.preview} />
+        <Touchable onPress={openPreview} style={styles.preview}>
+          <AppText variant="bodyStrong" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t('restaurantForm.preview.title')}
+          </AppText>
+        </Touchable>
       </ScreenHeader>
       <FormTabStrip
         tab={tab}
@@ -159,5 +164,5 @@ export function RestaurantForm({
 }
 
 const styles = StyleSheet.create({
-  preview: { paddingHorizontal: SPACING.md },
+  preview: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

@@ -14,7 +14,7 @@ export const restaurantForm: Translation<typeof english> = {
     descriptionGreek: 'Παρουσίαση στα ελληνικά',
     features: 'Παροχές',
     phone: 'Τηλέφωνο',
-    website: 'Ιστοσελίδα',
+    website: 'Ιστότοπος',
     facebook: 'Σελίδα Facebook',
     email: 'Email',
     region: 'Νομός',
@@ -39,10 +39,10 @@ export const restaurantForm: Translation<typeof english> = {
     seasonMonths: 'Επιλέξτε τουλάχιστον έναν μήνα',
     photoUrls: 'Προσθέστε τουλάχιστον μία φωτογραφία',
   },
-  errorsBeforePublishing_one: '{{count}} διόρθωση πριν από τη δημοσίευση',
-  errorsBeforePublishing_other: '{{count}} διορθώσεις πριν από τη δημοσίευση',
-  errorsBeforeSaving_one: '{{count}} διόρθωση πριν από την αποθήκευση',
-  errorsBeforeSaving_other: '{{count}} διορθώσεις πριν από την αποθήκευση',
+  errorsBeforePublishing_one: '{{count}} διόρθωση για δημοσίευση',
+  errorsBeforePublishing_other: '{{count}} διορθώσεις για δημοσίευση',
+  errorsBeforeSaving_one: '{{count}} διόρθωση για αποθήκευση',
+  errorsBeforeSaving_other: '{{count}} διορθώσεις για αποθήκευση',
   showNextError: 'Πηγαίνει στην επόμενη διόρθωση',
   saveDraft: 'Αποθήκευση',
   publish: 'Δημοσίευση',
@@ -140,8 +140,7 @@ export const restaurantForm: Translation<typeof english> = {
   },
   menu: {
     emptyTitle: 'Δεν υπάρχουν ακόμη πιάτα',
-    emptyMessage:
-      'Γράψτε τα πιάτα για να βγαίνουν στην αναζήτηση, ή προσθέστε εικόνες μενού στην καρτέλα «Φωτό».',
+    emptyMessage: 'Γράψτε τα πιάτα ή βάλτε εικόνες του μενού στην καρτέλα «Φωτό».',
     dishCount_one: '{{count}} πιάτο',
     dishCount_other: '{{count}} πιάτα',
     full: 'Ένα μενού χωρά έως {{count}} πιάτα.',
@@ -186,7 +185,7 @@ export const restaurantForm: Translation<typeof english> = {
   preview: {
     title: 'Προβολή',
     complete: 'Έτσι θα φαίνεται στον οδηγό',
-    incomplete: 'Δεν είναι έτοιμο για δημοσίευση',
+    incomplete: 'Δεν είναι ακόμη έτοιμο',
     incompleteMessage: 'Λείπουν ή φαίνονται ενδεικτικά: {{fields}}',
   },
 };

@@ -9,14 +9,13 @@ import {
 } from '@kerasma/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { Field, type FieldProps } from '../../../components/forms/Field';
 import { formatPriceLevel } from '../../../i18n/formatters';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { FormFieldName } from '../../../store/editorDrafts/formValues';
-import { FEATURE_ICONS, SPACING } from '../../../theme';
+import { FEATURE_ICONS } from '../../../theme';
 import { toggleItem, toggleOption } from '../listEdits';
 import { FieldAnchor } from './TabScrollView';
 import { useChipColumnStyle } from './useChipColumnStyle';
@@ -122,13 +121,8 @@ export function RegionField(): ReactElement {
           label={labels[region]}
           isSelected={value === region}
           onPress={() => updateValue(() => region)}
-          style={styles.regionChip}
         />
       ))}
     </ChipField>
   );
 }
-
-const styles = StyleSheet.create({
-  regionChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-});

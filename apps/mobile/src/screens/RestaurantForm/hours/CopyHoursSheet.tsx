@@ -32,7 +32,7 @@ export function CopyHoursSheet({
   const { sourceWeekday, targetWeekdays } = selection;
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
-  const chipStyle = useChipColumnStyle(3);
+  const chipStyle = useChipColumnStyle(2);
   const otherWeekdays = WEEKDAYS_FROM_MONDAY.filter(weekday => weekday !== sourceWeekday);
   const hours = sourceSpans.map(span => `${span.opens}–${span.closes}`).join(', ');
 
