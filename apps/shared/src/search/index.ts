@@ -2,7 +2,7 @@ export type { AreaSummary } from './areas';
 export { buildTextIndexSlice, createCatalogIndex, listAreas, type CatalogIndex } from './catalogIndex';
 export { getSearchCompletions, type DishSummary, type SearchCompletions } from './completions';
 export { createTextFilter, filterByText } from './filterByText';
-export { getLikePercentage, getLikeScore } from './likes';
+export { getLikePercentage, getLikeScore, NO_VOTES } from './likes';
 export { normalizeSearchText } from './phoneticKeys';
 export {
   countCatalogMatches,

@@ -5,6 +5,8 @@ import { splitWords, type SpelledWord } from './spelling';
 const MAX_KEY_COUNT = 48;
 /** "ee" stays, because Greek hardly has it and "beer" must not become a prefix of "Veranda". */
 const REPEATED_LETTER = /([a-df-z])\1+/g;
+/** Collapsing "qqqq" would leave one letter, which is a prefix of a large part of the vocabulary. */
+const ONLY_ONE_REPEATED_LETTER = /^(.)\1+$/;
 /** Greek case and number endings, and the English plural. */
 const ENDING = /(?:ous?|on|[aeio]?s|[aeio])$/;
 const MIN_STEM_LENGTH = 4;
@@ -19,6 +21,8 @@ function getSounds(match: RegExpExecArray, isGreek: boolean): string[] {
 
 /** Returns one key for each way to pronounce the word, the usual one first. Equal keys sound alike. */
 export function getPhoneticKeys({ spelling, isGreek }: SpelledWord): string[] {
+  if (ONLY_ONE_REPEATED_LETTER.test(spelling)) return [spelling];
+
   let keys = [''];
   let position = 0;
   for (let match = ANY_RULE.exec(spelling); match; match = ANY_RULE.exec(spelling)) {

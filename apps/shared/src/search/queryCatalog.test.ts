@@ -130,7 +130,7 @@ describe('an area', () => {
     ]);
   });
 
-  it('is told apart from its namesake by areaRegion', () => {
+  it('is selected by areaRegion when two regions have its name', () => {
     expect(
       searchNames(guide, { regions: ['chania', 'rethymno'], area: 'Old Town', areaRegion: 'chania' }),
     ).toEqual(['Chania old town', 'Rethymno old town', 'Spili']);
@@ -193,6 +193,20 @@ describe('text', () => {
       ).toEqual(['B']);
     },
   );
+
+  it.each(['fish', 'fish taverna', 'psarotaverna'])('"%s" matches a synonym of a cuisine', query => {
+    const juice = { section: 'Drinks', name: 'Orange juice', nameGreek: 'Φυσικός χυμός' };
+
+    expect(
+      searchNames(
+        [
+          { name: 'A', menu: [juice] },
+          { name: 'B', cuisines: ['seafood'] },
+        ],
+        { query },
+      ),
+    ).toEqual(['B']);
+  });
 
   it('finds the same restaurants when part of the index was built ahead', () => {
     const index = createCatalogIndex(Array.from({ length: 60 }, () => buildRestaurant({ name: 'Mylos' })));

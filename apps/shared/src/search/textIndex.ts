@@ -13,6 +13,8 @@ interface Entry<T> {
   value: T;
   /** The number of words, without stop words, in each text of the entry. */
   wordCounts: number[];
+  /** The first word of each text of the entry. */
+  firstWords: StoredWord<Entry<T>>[];
 }
 
 /** A run of characters between spaces, as it is written in a stored text. */
@@ -28,7 +30,7 @@ export interface TextIndex<T> {
 }
 
 /** An entry that matches at least one word of the query. */
-export interface EntryMatch<T> extends Entry<T> {
+export interface EntryMatch<T> extends Pick<Entry<T>, 'value' | 'wordCounts'> {
   /** The `MATCH_QUALITY` of each word of the query, or 0 for a word that the entry lacks. */
   qualities: number[];
 }
@@ -48,12 +50,14 @@ function addToken<T>(index: TextIndex<T>, text: string): Token<T> {
 }
 
 export function addEntry<T>(index: TextIndex<T>, value: T, texts: (string | undefined)[]): void {
-  const entry: Entry<T> = { value, wordCounts: [] };
+  const entry: Entry<T> = { value, wordCounts: [], firstWords: [] };
   for (const text of texts) {
     if (!text) continue;
     let wordCount = 0;
+    let firstWord: StoredWord<Entry<T>> | undefined;
     for (const tokenText of text.split(' ')) {
       const token = index.tokensByText.get(tokenText) ?? addToken(index, tokenText);
+      firstWord ??= token.words[0];
       for (const { values } of token.words) {
         // A name often has the same spelling in both languages.
         if (values[values.length - 1] !== entry) values.push(entry);
@@ -61,7 +65,18 @@ export function addEntry<T>(index: TextIndex<T>, value: T, texts: (string | unde
       wordCount += token.wordCount;
     }
     entry.wordCounts.push(wordCount);
+    if (firstWord) entry.firstWords.push(firstWord);
   }
+}
+
+/** Alone, "th" is the start of "The Sailor", but "ka" is not a search for "Meli kai Sousami". */
+function listMatchingEntries<T>(
+  word: StoredWord<Entry<T>>,
+  quality: number,
+  queryWordCount: number,
+): Entry<T>[] {
+  const matchesAnywhere = queryWordCount > 1 || quality === MATCH_QUALITY.exact || !isStopWord(word.spelling);
+  return matchesAnywhere ? word.values : word.values.filter(entry => entry.firstWords.includes(word));
 }
 
 /** Returns no entries when any word of the query is in none of them. */
@@ -82,7 +97,7 @@ export function findEntries<T>(index: TextIndex<T>, { words, maxTypoCount }: Que
   const matches = new Map<Entry<T>, EntryMatch<T>>();
   qualitiesByWord.forEach((qualities, wordIndex) => {
     qualities.forEach((quality, word) => {
-      for (const entry of word.values) {
+      for (const entry of listMatchingEntries(word, quality, words.length)) {
         let match = matches.get(entry);
         if (!match) {
           match = { value: entry.value, wordCounts: entry.wordCounts, qualities: noQualities.slice() };
