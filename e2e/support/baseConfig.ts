@@ -1,4 +1,3 @@
-import { register } from 'node:module';
 import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
@@ -14,8 +13,6 @@ function findChromium(): string {
   );
   process.exit(1);
 }
-
-register('./jsonImportHook.mjs', import.meta.url);
 
 // Workers inherit the id. Playwright empties outputDir on start, so simultaneous runs cannot share one.
 process.env.E2E_RUN_ID ??= String(process.pid);

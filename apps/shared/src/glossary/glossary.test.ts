@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { GLOSSARY, GLOSSARY_CATEGORIES } from './glossary';
+import { GLOSSARY } from './entries';
+import { GLOSSARY_CATEGORIES } from './glossary';
 
 const MAX_DESCRIPTION_LENGTH = 70;
 

@@ -1,5 +1,3 @@
-import entries from './entries.json';
-
 /** In display order. */
 export const GLOSSARY_CATEGORIES = [
   'starters',
@@ -23,5 +21,3 @@ export interface GlossaryEntry {
   /** Other names that menus use, in either language. Regular inflections need no alias. */
   aliases: string[];
 }
-
-export const GLOSSARY = entries as readonly GlossaryEntry[];

@@ -1,2 +1,3 @@
-export { GLOSSARY, GLOSSARY_CATEGORIES, type GlossaryCategory, type GlossaryEntry } from './glossary';
+export { GLOSSARY } from './entries';
+export { GLOSSARY_CATEGORIES, type GlossaryCategory, type GlossaryEntry } from './glossary';
 export { findGlossaryEntry, groupRestaurantsByGlossaryEntry } from './matchMenu';

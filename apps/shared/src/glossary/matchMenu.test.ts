@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildRestaurant } from '../../test/builders';
-import { GLOSSARY } from './glossary';
+import { GLOSSARY } from './entries';
 import { findGlossaryEntry, groupRestaurantsByGlossaryEntry } from './matchMenu';
 
 function findEntryId(name: string) {

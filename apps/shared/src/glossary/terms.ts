@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../search';
-import { GLOSSARY, type GlossaryCategory, type GlossaryEntry } from './glossary';
+import { GLOSSARY } from './entries';
+import type { GlossaryCategory, GlossaryEntry } from './glossary';
 import { listInflections } from './inflections';
 
 /** A name or alias of an entry. */
