@@ -1,11 +1,12 @@
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { afterAll, afterEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createDinerClient, createEditorClient, getFailure } from '../test/client';
 import { createDatabaseProxy } from '../test/databaseProxy';
 import { createRestaurant } from '../test/fixtures';
 import { lockSuggestionsTable, waitForBlockedQuery } from '../test/locks';
 import { setUpTestSuite } from '../test/suite';
 import { buildApp } from './app';
-import { createPool } from './db/pool';
+import { createPool, withTransaction } from './db/pool';
 
 const { pool: directPool, config } = await setUpTestSuite();
 const proxy = await createDatabaseProxy(config.databaseUrl);
@@ -24,7 +25,7 @@ afterAll(async () => {
   await proxy.stop();
 });
 
-describe('while the database is away', () => {
+describe('while the database refuses connections', () => {
   it.each(['/health', '/catalog', '/restaurants'])('GET %s answers 503, and then recovers', async url => {
     await app.inject(url);
 
@@ -52,7 +53,7 @@ describe('while the database is away', () => {
     expect([statusCode, headers['content-type']]).toEqual([503, 'text/html; charset=utf-8']);
   });
 
-  it('a write that is cut off gets 503', async () => {
+  it('an interrupted write gets 503', async () => {
     const unlock = await lockSuggestionsTable(directPool);
     const response = createDinerClient(app).post('/suggestions', { name: 'Mylos', town: 'Vamos' });
     await waitForBlockedQuery(directPool);
@@ -61,5 +62,35 @@ describe('while the database is away', () => {
     await unlock();
 
     expect(getFailure(await response)).toBe('503 serviceUnavailable');
+  });
+});
+
+describe('while the database does not answer', () => {
+  /** Returns a pool with one open connection, on which an unanswered query waits forever. */
+  async function createPoolWithoutTimeouts(): Promise<pg.Pool> {
+    const untimedPool = new pg.Pool({ connectionString: proxy.databaseUrl });
+    onTestFinished(() => untimedPool.end());
+    await untimedPool.query('SELECT 1');
+    return untimedPool;
+  }
+
+  it("GET /health answers 503 without waiting for the pool's timeout", async () => {
+    const untimedApp = await buildApp({ config, pool: await createPoolWithoutTimeouts() });
+    onTestFinished(() => untimedApp.close());
+
+    proxy.pause();
+
+    expect(getFailure(await untimedApp.inject('/health'))).toBe('503 serviceUnavailable');
+  });
+
+  it('a transaction that timed out does not wait for ROLLBACK', async () => {
+    const query = { text: 'SELECT 1', query_timeout: 10 };
+
+    const result = withTransaction(await createPoolWithoutTimeouts(), db => {
+      proxy.pause();
+      return db.query(query);
+    });
+
+    await expect(result).rejects.toThrow('timeout');
   });
 });

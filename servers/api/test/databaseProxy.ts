@@ -4,13 +4,15 @@ import { pipeline } from 'node:stream';
 
 interface DatabaseProxy {
   databaseUrl: string;
-  /** Cuts every connection and refuses new ones. */
+  /** Closes every connection and refuses new ones. */
   stop: () => Promise<void>;
+  /** Stops forwarding on the open connections, without closing them. */
+  pause: () => void;
   /** Accepts connections again, on the same port. */
   start: () => Promise<void>;
 }
 
-/** Forwards a loopback port to the test database, so that a test can take it away without stopping PostgreSQL. */
+/** Forwards a loopback port to the test database, so that a test can simulate an outage without stopping PostgreSQL. */
 export async function createDatabaseProxy(databaseUrl: string): Promise<DatabaseProxy> {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
@@ -32,8 +34,12 @@ export async function createDatabaseProxy(databaseUrl: string): Promise<Database
     await new Promise(resolve => server.close(resolve));
   }
 
+  function pause(): void {
+    for (const socket of sockets) socket.unpipe();
+  }
+
   await start();
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${port}`;
-  return { databaseUrl: proxyUrl.href, stop, start };
+  return { databaseUrl: proxyUrl.href, stop, pause, start };
 }

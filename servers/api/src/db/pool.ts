@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { isDatabaseUnavailableError } from './errors';
 
 /** A pool, or the client of an open transaction. */
 export type Database = Pick<pg.Pool, 'query'>;
@@ -27,7 +28,7 @@ export function createPool(databaseUrl: string, poolSize = 10): pg.Pool {
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Covers a server that has stopped answering, where statement_timeout cannot fire.
     query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
-    // Frees the locks of an instance that vanished in the middle of a transaction.
+    // Frees the locks of an instance that lost its connection in the middle of a transaction.
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);
@@ -41,16 +42,18 @@ export async function withTransaction<Result>(
   run: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  let isBroken = false;
+  let shouldDestroyClient = false;
   try {
     await client.query('BEGIN');
     const result = await run(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => (isBroken = true));
+    // After a timeout, ROLLBACK would wait for a second one. Closing the connection rolls back too.
+    shouldDestroyClient = error instanceof Error && isDatabaseUnavailableError(error);
+    if (!shouldDestroyClient) await client.query('ROLLBACK').catch(() => (shouldDestroyClient = true));
     throw error;
   } finally {
-    client.release(isBroken);
+    client.release(shouldDestroyClient);
   }
 }

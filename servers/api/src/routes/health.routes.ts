@@ -2,6 +2,9 @@ import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { ApiError } from '../apiError';
 
+/** A load balancer needs the answer much sooner than the pool's timeout, which allows for an import. */
+const HEALTH_QUERY = { text: 'SELECT 1', query_timeout: 3_000 };
+
 export const healthRoutes: FastifyPluginAsyncTypebox = async app => {
   app.get(
     '/health',
@@ -14,7 +17,7 @@ export const healthRoutes: FastifyPluginAsyncTypebox = async app => {
       },
     },
     async () => {
-      await app.pool.query('SELECT 1').catch((error: Error) => {
+      await app.pool.query(HEALTH_QUERY).catch((error: Error) => {
         app.log.error(error.message);
         throw new ApiError('serviceUnavailable', 'The database is unavailable');
       });
