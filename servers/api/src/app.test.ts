@@ -90,7 +90,11 @@ describe('the rate limit', () => {
   });
 
   it('follows X-Forwarded-For from a trusted proxy', async () => {
-    const app = await buildAppWithSettings({ RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXIES: '127.0.0.1' });
+    const app = await buildAppWithSettings({
+      RATE_LIMIT_PER_MINUTE: '1',
+      TRUSTED_PROXIES: '127.0.0.1',
+      PUBLIC_URL: 'https://guide.example',
+    });
 
     const responses = await sendConcurrently(2, index => writeFromForwardedAddress(app, index));
 

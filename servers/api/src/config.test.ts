@@ -21,6 +21,13 @@ describe('loadConfig', () => {
     expect(() => loadConfig({ DATABASE_URL, [name]: value })).toThrow(name);
   });
 
+  it.each([{ TRUSTED_PROXIES: '10.0.0.1' }, { TLS_CERT_FILE: 'cert.pem', TLS_KEY_FILE: 'key.pem' }])(
+    'requires PUBLIC_URL with %j',
+    env => {
+      expect(() => loadConfig({ DATABASE_URL, ...env })).toThrow('PUBLIC_URL');
+    },
+  );
+
   it('gives the defaults for an unedited copy of .env.example', () => {
     const env = parseEnv(readFileSync(new URL('../../../.env.example', import.meta.url), 'utf8'));
 

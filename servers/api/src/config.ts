@@ -56,7 +56,12 @@ export function loadConfig(env: NodeJS.ProcessEnv = readEnvironment()): Config {
   const settings = envSchema<Static<typeof EnvironmentSchema>>({
     schema: {
       ...EnvironmentSchema,
-      dependencies: { TLS_CERT_FILE: ['TLS_KEY_FILE'], TLS_KEY_FILE: ['TLS_CERT_FILE'] },
+      // With HTTPS, direct or through a proxy, the default PUBLIC_URL would put localhost in shared links.
+      dependencies: {
+        TLS_CERT_FILE: ['TLS_KEY_FILE', 'PUBLIC_URL'],
+        TLS_KEY_FILE: ['TLS_CERT_FILE'],
+        TRUSTED_PROXIES: ['PUBLIC_URL'],
+      },
     },
     data: Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
     env: false,
