@@ -36,6 +36,8 @@ export type Feature = (typeof FEATURES)[number];
 export const PRICE_LEVELS = [1, 2, 3, 4] as const;
 export type PriceLevel = (typeof PRICE_LEVELS)[number];
 
+export const RATINGS = [1, 2, 3, 4, 5] as const;
+
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 
 /** Weekday 0 is Sunday. Tables and spreadsheets list Monday first. */

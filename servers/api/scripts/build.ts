@@ -11,6 +11,8 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
+  // The shared workspace's own tsconfig extends React Native's, which a server does not install.
+  tsconfig: 'tsconfig.json',
   // The shared workspace is TypeScript source, so it goes into the bundle, with what only it depends on.
   external: Object.keys(packageJson.dependencies).filter(name => name !== '@kerasma/shared'),
   logLevel: 'info',

@@ -25,7 +25,7 @@ const STATUS_CODES: Record<ApiErrorCode, number> = {
   serviceUnavailable: 503,
 };
 
-/** A failure that the client is told about. The error handler sends it as the response. */
+/** The error handler sends this error's `code`, `message` and `fieldErrors` as the response. */
 export class ApiError extends Error {
   readonly statusCode: number;
 

@@ -35,13 +35,13 @@ describe('two instances on one database', () => {
   it('agree on each vote as soon as it is acknowledged', async () => {
     const { id } = await createRestaurant(pool);
 
-    const shortfalls = await sendConcurrently(30, async () => {
+    const missingLikeCounts = await sendConcurrently(30, async () => {
       const vote = await createDinerClient(firstApp).put(`/restaurants/${id}/vote`, { value: 'like' });
       const catalog = await secondApp.inject('/catalog');
       return vote.json().likeCount - catalog.json().items[0].likeCount;
     });
 
-    expect(Math.max(...shortfalls)).toBeLessThanOrEqual(0);
+    expect(Math.max(...missingLikeCounts)).toBeLessThanOrEqual(0);
   });
 
   it('give the catalog the same ETag', async () => {

@@ -41,7 +41,7 @@ describe('the server process', () => {
     expect(await server.exitCode).toBe(0);
   });
 
-  it('loses no acknowledged write when it is killed among others', async () => {
+  it('loses no acknowledged write when it is killed during concurrent writes', async () => {
     const server = await startServerProcess(databaseUrl);
     const acknowledgedIds: string[] = [];
 

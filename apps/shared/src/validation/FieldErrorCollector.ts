@@ -1,7 +1,7 @@
 import type { FieldErrorCode, FieldErrors } from '../errorCodes';
 import type { ParseResult, ValueResult } from './results';
 
-/** Gathers the errors of a whole form, so that every invalid field is reported at once. */
+/** Collects the errors of a whole form, so that every invalid field is reported at once. */
 export class FieldErrorCollector {
   private readonly fieldErrors: FieldErrors = {};
 
@@ -25,7 +25,7 @@ export class FieldErrorCollector {
     return text?.trim() ? this.readValue(path, parseValue(text)) : undefined;
   }
 
-  /** Returns `items`, or records `tooMany` and returns no items, so that an oversized list is not walked. */
+  /** Returns `items`, or records `tooMany` and returns no items, so that an oversized list is not iterated. */
   readList<T>(path: string, items: T[] | undefined, maxCount: number): T[] {
     if (!items || items.length <= maxCount) return items ?? [];
     this.addError(path, 'tooMany');

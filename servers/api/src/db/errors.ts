@@ -8,7 +8,7 @@ const NETWORK_CODE_PATTERN = /^(ECONN|EHOST|ENET|ENOTFOUND|EAI_AGAIN|EPIPE|ETIME
 const DRIVER_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
 
-/** Tells a database that cannot answer now from a fault in a query. */
+/** Distinguishes a database outage or timeout from an error in a query. */
 export function isDatabaseUnavailableError(error: Error & { code?: string }): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
   return NETWORK_CODE_PATTERN.test(error.code ?? '') || DRIVER_MESSAGE_PATTERN.test(error.message);

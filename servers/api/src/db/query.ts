@@ -24,6 +24,11 @@ export async function queryRow<Row>(db: Database, sql: string, values?: unknown[
   return row;
 }
 
+export async function hasRows(db: Database, sql: string, values: unknown[]): Promise<boolean> {
+  const { rows } = await db.query(sql, values);
+  return rows.length > 0;
+}
+
 /** Runs a write, and returns whether it affected a row. */
 export async function executeWrite(db: Database, sql: string, values: unknown[]): Promise<boolean> {
   const { rowCount } = await db.query(sql, values);

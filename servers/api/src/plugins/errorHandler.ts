@@ -14,7 +14,7 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internalError', 'Internal server error');
 }
 
-/** Returns what the client is told, and logs the cause when the fault is ours. */
+/** Converts `error` to the error of the response, and logs the cause of a 5xx status. */
 export function reportError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   const apiError = convertToApiError(error);
   // The other properties of a database error quote row values, which include what diners wrote.

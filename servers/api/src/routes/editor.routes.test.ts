@@ -10,7 +10,7 @@ const guardedRoutes = (await listRoutes(app)).filter(
 );
 
 describe('editor routes', () => {
-  it('are found by the walk', () => {
+  it('are listed in the OpenAPI document', () => {
     expect(guardedRoutes).toContainEqual(expect.objectContaining({ method: 'POST', path: '/editor/photos' }));
   });
 

@@ -106,7 +106,7 @@ describe('PUT /editor/restaurants/:id', () => {
     );
   });
 
-  it('accepts one of concurrent saves of a rowVersion', async () => {
+  it('accepts one of three concurrent saves of a rowVersion', async () => {
     const restaurant = await createRestaurant(pool);
 
     const responses = await sendConcurrently(3, () =>

@@ -8,11 +8,11 @@ import {
   RestaurantUpdateSchema,
 } from '@kerasma/shared/schemas';
 import { Type } from 'typebox';
+import { listEditorRestaurants } from '../services/editorRestaurantList.service';
 import {
   createDraft,
   deleteDraft,
   getRestaurant,
-  listEditorRestaurants,
   publishRestaurant,
   saveRestaurant,
   unpublishRestaurant,

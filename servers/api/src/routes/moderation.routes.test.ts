@@ -60,7 +60,7 @@ describe('flags', () => {
     expect(await getReviewStatus()).toBe('flagged');
   });
 
-  it('holds the repost of a hidden review that its author deleted', async () => {
+  it('hides the repost of a hidden review that its author deleted', async () => {
     await flagFromNewDevices(app, review.id, 3);
 
     await author.delete(`/reviews/${review.id}`);
@@ -101,13 +101,13 @@ describe('removing a review', () => {
     expect(await getReviewStatus()).toBe('removed');
   });
 
-  it('holds after an edit', async () => {
+  it('persists after an edit', async () => {
     await author.patch(`/reviews/${review.id}`, { text: 'A much kinder text.' });
 
     expect(await getReviewStatus()).toBe('removed');
   });
 
-  it('holds after more flags', async () => {
+  it('persists after more flags', async () => {
     await flagFromNewDevices(app, review.id, 3);
 
     expect(await getReviewStatus()).toBe('removed');

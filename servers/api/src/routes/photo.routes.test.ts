@@ -88,7 +88,7 @@ describe('GET /photos/:id', () => {
     expect(await image.metadata()).toMatchObject({ width, height });
   });
 
-  it('lets any origin display and cache the photo for good', async () => {
+  it('lets any origin display and cache the photo as immutable', async () => {
     const { headers } = await app.inject(await createPhoto(pool));
 
     expect(headers).toMatchObject({
@@ -104,7 +104,7 @@ describe('GET /photos/:id', () => {
 });
 
 describe('photo clean-up', () => {
-  async function agePhotos(dayCount: number) {
+  async function backdatePhotos(dayCount: number) {
     await pool.query('UPDATE photos SET last_used_at = now() - make_interval(days => $1)', [dayCount]);
   }
 
@@ -118,7 +118,7 @@ describe('photo clean-up', () => {
     [31, 404],
   ])('answers for a photo unreferenced for %i days with %i', async (dayCount, statusCode) => {
     const photoUrl = await createPhoto(pool);
-    await agePhotos(dayCount);
+    await backdatePhotos(dayCount);
 
     expect(await getStatusCodeAfterCleanup(photoUrl)).toBe(statusCode);
   });
@@ -126,14 +126,14 @@ describe('photo clean-up', () => {
   it('keeps the old menu image of a draft', async () => {
     const photoUrl = await createPhoto(pool);
     await createRestaurant(pool, { status: 'draft', menuImageUrls: [photoUrl] });
-    await agePhotos(400);
+    await backdatePhotos(400);
 
     expect(await getStatusCodeAfterCleanup(photoUrl)).toBe(200);
   });
 
   it('counts from the day that a restaurant dropped the photo', async () => {
     const draft = await createRestaurant(pool, { status: 'draft' });
-    await agePhotos(400);
+    await backdatePhotos(400);
 
     await updateRestaurants(pool, [{ ...draft, photoUrls: [] }]);
 

@@ -47,7 +47,7 @@ describe('POST /restaurants/:id/reviews', () => {
     expect(listSortedStatusCodes(responses)).toEqual([201, 409, 409, 409]);
   });
 
-  it('holds a review with a link for an editor, and tells its author', async () => {
+  it('flags a review with a link, and returns the reason to its author', async () => {
     const review = await postReview(diner, restaurantId, { text: 'Book at https://example.com' });
 
     expect(review).toMatchObject({ status: 'flagged', flagReason: 'link' });
@@ -113,7 +113,7 @@ describe('PATCH /reviews/:id', () => {
     expect(response.json()).toEqual({ ...review, rating: 3, editedAt: '2027-07-10T10:00:00.000Z' });
   });
 
-  it('holds a review that is edited into an obscenity', async () => {
+  it('flags a review that is edited into an obscenity', async () => {
     const { id } = await postReview(diner, restaurantId);
 
     const response = await diner.patch(`/reviews/${id}`, { text: 'Fucking awful service.' });

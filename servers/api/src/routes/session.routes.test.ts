@@ -31,7 +31,7 @@ function failSignIn(attemptCount: number, remoteAddress?: string) {
 }
 
 describe('signing in', () => {
-  it('gives a token that opens editor routes', async () => {
+  it('gives a token that authorizes editor routes', async () => {
     const editor = await createSignedInClient();
 
     expect((await editor.get('/editor/reviews')).statusCode).toBe(200);
@@ -57,7 +57,7 @@ describe('signing in', () => {
 });
 
 describe('the sign-in throttle', () => {
-  it('allows five of concurrent attempts', async () => {
+  it('allows five of seven concurrent attempts', async () => {
     expect(listSortedStatusCodes(await failSignIn(7))).toEqual([401, 401, 401, 401, 401, 429, 429]);
   });
 

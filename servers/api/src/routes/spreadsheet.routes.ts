@@ -4,7 +4,7 @@ import { ImportReportSchema } from '@kerasma/shared/schemas';
 import { Type } from 'typebox';
 import { exportRestaurants, importRestaurants } from '../services/spreadsheet/spreadsheet.service';
 import { SPREADSHEET_FORMATS, type SpreadsheetFormat } from '../services/spreadsheet/writeSpreadsheet';
-import { readUploadedFile } from './request';
+import { BinarySchema, readUploadedFile } from './request';
 
 const CONTENT_TYPES: Record<SpreadsheetFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -37,7 +37,7 @@ export const spreadsheetRoutes: FastifyPluginAsyncTypebox = async app => {
         summary: 'Export every restaurant as a spreadsheet',
         produces: Object.values(CONTENT_TYPES),
         querystring: Type.Object({ format: Type.Enum(SPREADSHEET_FORMATS, { default: 'xlsx' }) }),
-        response: { 200: Type.Unsafe<Buffer>({ type: 'string', format: 'binary' }) },
+        response: { 200: BinarySchema },
       },
     },
     async (request, reply) => {

@@ -48,7 +48,7 @@ describe('POST /suggestions', () => {
     expect(response.json()).toMatchObject({ code: 'validationFailed', fieldErrors: { town: 'required' } });
   });
 
-  it('accepts five of concurrent suggestions', async () => {
+  it('accepts five of eight concurrent suggestions', async () => {
     const responses = await sendConcurrently(8, () => diner.post('/suggestions', INPUT));
 
     expect(listSortedStatusCodes(responses)).toEqual([201, 201, 201, 201, 201, 429, 429, 429]);

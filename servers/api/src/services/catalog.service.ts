@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   getOfflinePhotos,
   getPhotoId,
+  NO_VOTES,
   REGIONS,
   type CatalogRestaurant,
   type OfflineSizeList,
@@ -13,8 +14,6 @@ import { getTableVersions, type TableVersions } from '../db/repositories/tableVe
 import { getAllVoteCounts } from '../db/repositories/vote.repository';
 import { loadCatalogContent, type CatalogContent } from './catalogContent';
 import { coalesceCalls } from './coalesceCalls';
-
-const NO_VOTES: VoteCounts = { likeCount: 0, dislikeCount: 0 };
 
 export interface CatalogSnapshot {
   versions: TableVersions;

@@ -1,15 +1,11 @@
 import {
-  filterByText,
   getPhotoId,
   parseRestaurantInput,
   validateForPublishing,
   type DraftInput,
   type EditorRestaurant,
-  type EditorRestaurantPage,
-  type EditorRestaurantSummary,
   type FieldErrors,
   type RestaurantContent,
-  type RestaurantStatus,
   type RestaurantUpdate,
 } from '@kerasma/shared';
 import type { Pool } from 'pg';
@@ -22,18 +18,9 @@ import {
   findRestaurant,
   insertRestaurant,
   isRestaurantPublished,
-  listRestaurantOverviews,
   lockRestaurants,
   updateRestaurants,
-  type RestaurantOverview,
 } from '../db/repositories/restaurant.repository';
-
-interface EditorListQuery {
-  status?: RestaurantStatus;
-  query: string;
-  limit: number;
-  offset: number;
-}
 
 /** Diners cannot tell a draft or an unpublished restaurant from one that does not exist. */
 export async function assertRestaurantPublished(db: Database, id: string): Promise<void> {
@@ -117,39 +104,4 @@ export function deleteDraft(pool: Pool, id: string): Promise<void> {
       throw new ApiError('conflict', `Only a draft can be deleted; restaurant ${id} is ${status}`);
     await deleteRestaurant(db, id);
   });
-}
-
-function buildSummary(restaurant: RestaurantOverview): EditorRestaurantSummary {
-  return {
-    ...restaurant,
-    coverPhotoUrl: restaurant.photoUrls[0],
-    missingFields: Object.keys(validateForPublishing(restaurant)),
-  };
-}
-
-/** Lists the matches, most recently updated first. */
-export async function listEditorRestaurants(
-  db: Database,
-  { status, query, limit, offset }: EditorListQuery,
-): Promise<EditorRestaurantPage> {
-  const restaurants = await listRestaurantOverviews(db);
-  const textMatches = new Set(
-    filterByText(restaurants, query, ({ name, nameGreek, area, areaGreek }) => [
-      name,
-      nameGreek,
-      area,
-      areaGreek,
-    ]),
-  );
-  const statusCounts = { published: 0, draft: 0, unpublished: 0 };
-  for (const restaurant of textMatches) statusCounts[restaurant.status] += 1;
-
-  const matches = restaurants.filter(
-    restaurant => textMatches.has(restaurant) && (!status || restaurant.status === status),
-  );
-  return {
-    items: matches.slice(offset, offset + limit).map(buildSummary),
-    total: matches.length,
-    statusCounts,
-  };
 }

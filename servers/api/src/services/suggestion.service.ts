@@ -63,7 +63,7 @@ function getContactField(contact: string): 'phone' | 'facebook' | 'website' {
   return FACEBOOK_URL_PATTERN.test(contact) ? 'facebook' : 'website';
 }
 
-/** The note is left out, because the description is the guide's own voice and is shown to diners. */
+/** The note is left out, because `description` is the editors' own text and is shown to diners. */
 function buildDraftInput({ name, town, cuisine = '', contact }: Suggestion): RestaurantInput {
   const cuisines = cuisine
     .split(/[,;/&]/)

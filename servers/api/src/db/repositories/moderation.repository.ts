@@ -1,6 +1,6 @@
 import type { BlockedAuthor, FlaggedReview, Review } from '@kerasma/shared';
 import type { Database } from '../pool';
-import { executeWrite, queryRow, queryRows } from '../query';
+import { executeWrite, hasRows, queryRow, queryRows } from '../query';
 import { REVIEW_FIELDS } from './review.repository';
 
 export async function insertFlag(db: Database, reviewId: string, deviceHash: string): Promise<void> {
@@ -57,11 +57,8 @@ export async function unblockAuthor(db: Database, authorId: string): Promise<voi
   await db.query('DELETE FROM blocked_authors WHERE device_hash = $1', [authorId]);
 }
 
-export async function isAuthorBlocked(db: Database, authorId: string): Promise<boolean> {
-  const rows = await queryRows(db, 'SELECT device_hash FROM blocked_authors WHERE device_hash = $1', [
-    authorId,
-  ]);
-  return rows.length > 0;
+export function isAuthorBlocked(db: Database, authorId: string): Promise<boolean> {
+  return hasRows(db, 'SELECT FROM blocked_authors WHERE device_hash = $1', [authorId]);
 }
 
 export function listBlockedAuthors(db: Database): Promise<BlockedAuthor[]> {

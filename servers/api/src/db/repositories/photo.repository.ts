@@ -25,7 +25,7 @@ export async function findPhotoFile(db: Database, id: string, size: PhotoSize): 
   return row?.jpeg;
 }
 
-/** Returns those of `ids` that are stored, and keeps the clean-up off them until the transaction ends. */
+/** Returns those of `ids` that are stored, and locks them against deletion until the transaction ends. */
 export async function lockExistingPhotos(db: Database, ids: string[]): Promise<string[]> {
   const rows = await queryRows<{ id: string }>(
     db,

@@ -9,7 +9,7 @@ import {
   type RestaurantStatus,
 } from '@kerasma/shared';
 import type { Database } from '../pool';
-import { queryOptionalRow, queryRow, queryRows } from '../query';
+import { hasRows, queryOptionalRow, queryRow, queryRows } from '../query';
 
 export type NewRestaurant = RestaurantContent & { id?: string; status?: RestaurantStatus };
 type RestaurantChange = RestaurantContent & { id: string; status: RestaurantStatus };
@@ -121,7 +121,7 @@ export function listRestaurants(db: Database): Promise<EditorRestaurant[]> {
   return queryRows(db, `${SELECT_EDITOR_RESTAURANTS} ORDER BY updated_at DESC, name, id`);
 }
 
-/** Like `listRestaurants`, without the hours, menus and write-ups that make up most of a row. */
+/** Like `listRestaurants`, without the hours, menus and descriptions that make up most of a row. */
 export function listRestaurantOverviews(db: Database): Promise<RestaurantOverview[]> {
   return queryRows(
     db,
@@ -155,7 +155,6 @@ export function findPublishedRestaurant(db: Database, id: string): Promise<Resta
   return queryOptionalRow(db, `${SELECT_EDITOR_RESTAURANTS} WHERE id = $1 AND status = 'published'`, [id]);
 }
 
-export async function isRestaurantPublished(db: Database, id: string): Promise<boolean> {
-  const rows = await queryRows(db, `SELECT id FROM restaurants WHERE id = $1 AND status = 'published'`, [id]);
-  return rows.length > 0;
+export function isRestaurantPublished(db: Database, id: string): Promise<boolean> {
+  return hasRows(db, `SELECT FROM restaurants WHERE id = $1 AND status = 'published'`, [id]);
 }

@@ -1,8 +1,8 @@
-import type { RatingSummary, Review, ReviewInput } from '@kerasma/shared';
+import { RATINGS, type RatingSummary, type Review, type ReviewInput } from '@kerasma/shared';
 import type { Database } from '../pool';
 import { queryOptionalRow, queryRow, queryRows } from '../query';
 
-/** A review without `isOwn`, which depends on who asks. `authorId` is the hash of the device id. */
+/** A review without `isOwn`, which depends on the requesting device. `authorId` is the hash of the device id. */
 export type StoredReview = Omit<Review, 'isOwn'>;
 export type ReviewModeration = Pick<Review, 'status' | 'flagReason'>;
 
@@ -15,8 +15,6 @@ export interface ReviewPosition {
 export const REVIEW_FIELDS = `
   reviews.id, restaurant_id AS "restaurantId", device_hash AS "authorId", author_name AS "authorName",
   rating, text, reviews.status, flag_reason AS "flagReason", created_at AS "createdAt", edited_at AS "editedAt"`;
-
-const RATINGS = [1, 2, 3, 4, 5];
 
 /** Returns undefined when the author already has a review of the restaurant. */
 export function insertReview(
@@ -78,15 +76,16 @@ export function listVisibleReviews(
   );
 }
 
-export function getRatingSummary(db: Database, restaurantId: string): Promise<RatingSummary> {
+export async function getRatingSummary(db: Database, restaurantId: string): Promise<RatingSummary> {
   const ratingCounts = RATINGS.map(rating => `count(*) FILTER (WHERE rating = ${rating})`).join(', ');
-  return queryRow<Omit<RatingSummary, 'averageRating'> & { averageRating?: number }>(
+  const summary = await queryRow<Omit<RatingSummary, 'averageRating'> & { averageRating?: number }>(
     db,
     `SELECT count(*)::integer AS "reviewCount", avg(rating)::float8 AS "averageRating",
        ARRAY[${ratingCounts}]::integer[] AS "ratingCounts"
      FROM reviews WHERE restaurant_id = $1 AND status = 'visible'`,
     [restaurantId],
-  ).then(summary => ({ averageRating: null, ...summary }));
+  );
+  return { averageRating: null, ...summary };
 }
 
 /** Deletes one review of the device, or all of them. A hidden review leaves a tombstone. */

@@ -1,5 +1,5 @@
 import type { Database } from '../pool';
-import { executeWrite, queryRow, queryRows } from '../query';
+import { executeWrite, hasRows, queryRow } from '../query';
 import type { Editor } from './editor.repository';
 
 export interface SignInAttempt {
@@ -22,13 +22,11 @@ export function insertSession(
   );
 }
 
-export async function isSessionActive(db: Database, tokenHash: string, now: Date): Promise<boolean> {
-  const rows = await queryRows(
-    db,
-    'SELECT editor_id FROM editor_sessions WHERE token_hash = $1 AND expires_at > $2',
-    [tokenHash, now],
-  );
-  return rows.length > 0;
+export function isSessionActive(db: Database, tokenHash: string, now: Date): Promise<boolean> {
+  return hasRows(db, 'SELECT FROM editor_sessions WHERE token_hash = $1 AND expires_at > $2', [
+    tokenHash,
+    now,
+  ]);
 }
 
 export async function deleteSession(db: Database, tokenHash: string): Promise<void> {

@@ -18,7 +18,7 @@ export class CellReader {
 
   constructor(private readonly cells: Cells) {}
 
-  /** Returns undefined for a blank cell, a placeholder such as `-`, and text that Excel destroyed. */
+  /** Returns undefined for a blank cell, a placeholder such as `-`, and text that Excel corrupted. */
   readText(column: Column): string | undefined {
     const text = this.cells[column];
     if (!text || PLACEHOLDER.test(text)) return undefined;

@@ -58,7 +58,7 @@ function formatIssue({ column, code, value }: ImportIssue): string {
   return subject ? `${subject}: ${message}` : message;
 }
 
-/** JSON quoting keeps line breaks and escape sequences in a cell away from the terminal. */
+/** JSON quoting escapes the line breaks and terminal control sequences of a cell. */
 function quoteText(text: string): string {
   return JSON.stringify(text);
 }
