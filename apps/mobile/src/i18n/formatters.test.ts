@@ -5,16 +5,16 @@ const english = createFormatters('en', createI18n('en').t);
 const greek = createFormatters('el', createI18n('el').t);
 
 it.each([
-  [847, '850 m'],
-  [996, '1.0 km'],
-  [4240, '4.2 km'],
-  [142_300, '142 km'],
+  [847, '850\u00a0m'],
+  [996, '1.0\u00a0km'],
+  [4240, '4.2\u00a0km'],
+  [142_300, '142\u00a0km'],
 ])('formats %d metres as %s', (meters, expected) => {
   expect(english.formatDistance(meters)).toBe(expected);
 });
 
 it('formats a Greek distance with a decimal comma', () => {
-  expect(greek.formatDistance(4240)).toBe('4,2 χλμ');
+  expect(greek.formatDistance(4240)).toBe('4,2\u00a0χλμ');
 });
 
 it('puts the euro sign after a Greek price', () => {

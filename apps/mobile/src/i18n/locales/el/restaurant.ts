@@ -4,7 +4,7 @@ import type { restaurant as english } from '../en/restaurant';
 export const restaurant: Translation<typeof english> = {
   count_one: '{{count, number}} εστιατόριο',
   count_other: '{{count, number}} εστιατόρια',
-  distance: { m: '{{value}} μ', km: '{{value}} χλμ' },
+  distance: { m: '{{value}}\u00a0μ', km: '{{value}}\u00a0χλμ' },
   priceLevel: { 1: 'Οικονομικό', 2: 'Μέτριες τιμές', 3: 'Ακριβό', 4: 'Υψηλή γαστρονομία' },
   status: {
     open: 'Ανοιχτά',

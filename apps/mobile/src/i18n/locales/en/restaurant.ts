@@ -1,7 +1,7 @@
 export const restaurant = {
   count_one: '{{count, number}} restaurant',
   count_other: '{{count, number}} restaurants',
-  distance: { m: '{{value}} m', km: '{{value}} km' },
+  distance: { m: '{{value}}\u00a0m', km: '{{value}}\u00a0km' },
   // prettier-ignore
   priceLevel: { '1': 'Inexpensive', '2': 'Moderate', '3': 'Upmarket', '4': 'Fine dining' },
   status: {
