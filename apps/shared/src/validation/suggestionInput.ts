@@ -8,6 +8,7 @@ import { countCharacters, parseMultilineText, parseSingleLineText } from './text
 export function parseSuggestionInput(input: SuggestionInput): ParseResult<SuggestionInput> {
   const collector = new FieldErrorCollector();
 
+  if (input.mistakeType && !input.restaurantId) collector.addError('restaurantId', 'required');
   return collector.buildResult({
     id: input.id,
     name: collector.readValue('name', parseSingleLineText(input.name, SUGGESTION_MAX_LENGTHS.name)) ?? '',

@@ -42,6 +42,7 @@ describe('GET /restaurants', () => {
     ['features=parking&features=seaView', { features: ['parking', 'seaView'] }],
     ['query=mylos', { nameGreek: 'Ο Μύλος' }],
     ['openAt=2027-07-10T06:00:00Z', { hours: buildDailyHours('08:00', '11:00') }],
+    ['openAt=2027-07-10T09:00%2B03:00', { hours: buildDailyHours('08:00', '11:00') }],
   ])('filters by %s', async (queryString, content) => {
     await createRestaurant(pool, { name: 'Match', ...content });
     await createRestaurant(pool, { name: 'Other', features: ['parking'] });
@@ -121,6 +122,8 @@ describe('GET /restaurants', () => {
     'ids=7',
     'openNow=maybe',
     'openAt=tonight',
+    'openAt=2027-02-30T10:00:00Z',
+    'openAt=2027-07-10T09:00',
     'openAt=2027-06-30T23:59:60Z',
     'sort=distance',
   ])('answers 400 naming the parameter of %s', async queryString => {

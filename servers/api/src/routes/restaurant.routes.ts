@@ -38,13 +38,7 @@ const RestaurantQuerySchema = Type.Object({
   features: Type.Optional(Type.Array(FeatureSchema)),
   openNow: Type.Optional(Type.Boolean()),
   openThisMonth: Type.Optional(Type.Boolean()),
-  // `date-time` alone admits leap seconds and short offsets, which Date cannot parse.
-  openAt: Type.Optional(
-    Type.String({
-      format: 'date-time',
-      pattern: '^2\\d{3}-.{5}T.{6}[0-5]\\d(\\.\\d+)?(Z|[+-]\\d\\d:\\d\\d)$',
-    }),
-  ),
+  openAt: Type.Optional(Type.String({ format: 'date-time' })),
   // There is no sort by distance, because a diner's position is never sent to the server.
   sort: Type.Enum(['relevance', 'name', 'likes'], { default: 'relevance' }),
   language: Type.Enum(LANGUAGES, { default: 'en', description: 'The language of `sort=name`' }),

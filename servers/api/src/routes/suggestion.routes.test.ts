@@ -87,6 +87,12 @@ describe('POST /suggestions', () => {
     );
   });
 
+  it('answers 422 to a mistake report that names no restaurant', async () => {
+    const response = await diner.post('/suggestions', { ...INPUT, mistakeType: 'closed' });
+
+    expect(response.json().fieldErrors).toEqual({ restaurantId: 'required' });
+  });
+
   it('answers 404 to a mistake report about an unlisted restaurant', async () => {
     const { id } = await createRestaurant(pool, { status: 'draft' });
 
