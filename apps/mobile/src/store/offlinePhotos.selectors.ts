@@ -25,25 +25,33 @@ export const selectRegionPhotos = createSelector(
 export const selectRegionProgress = createSelector(
   [selectRegionPhotos, (state: RootState) => state.photoFiles.byFileName],
   (photos, filesByName): RegionProgress => {
-    const files = [...photos.keys()].flatMap(fileName => filesByName[fileName] ?? []);
+    const files = Array.from(photos.keys(), fileName => filesByName[fileName]).filter(
+      file => file !== undefined,
+    );
     const storedBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
     return { photoCount: photos.size, storedCount: files.length, storedBytes };
   },
 );
 
-/** The photos of listed favourites, then those of saved regions. */
-function selectRequiredPhotos(state: RootState): PhotosByFileName {
+/** The photos of listed favourites, then those of each saved region. */
+function selectRequiredPhotoGroups(state: RootState): PhotosByFileName[] {
   const favourites = Object.keys(state.favourites.byRestaurantId).flatMap(
     id => selectRestaurant(state, id) ?? [],
   );
-  const regionPhotos = selectSavedRegions(state).flatMap(region => [...selectRegionPhotos(state, region)]);
-  return new Map([...indexPhotos(favourites), ...regionPhotos]);
+  return [
+    indexPhotos(favourites),
+    ...selectSavedRegions(state).map(region => selectRegionPhotos(state, region)),
+  ];
 }
 
 export function selectMissingPhotos(state: RootState): OfflinePhoto[] {
-  return [...selectRequiredPhotos(state)].flatMap(([fileName, photo]) =>
-    state.photoFiles.byFileName[fileName] ? [] : [photo],
-  );
+  const missingPhotos: PhotosByFileName = new Map();
+  for (const photos of selectRequiredPhotoGroups(state)) {
+    photos.forEach((photo, fileName) => {
+      if (!state.photoFiles.byFileName[fileName]) missingPhotos.set(fileName, photo);
+    });
+  }
+  return [...missingPhotos.values()];
 }
 
 /** The cover in a favourite's snapshot counts as used, because it is shown once the restaurant is unlisted. */
@@ -51,8 +59,10 @@ export function selectUnusedFileNames(state: RootState): string[] {
   const coverFileNames = Object.values(state.favourites.byRestaurantId).flatMap(({ snapshot }) =>
     snapshot.coverPhotoUrl ? [getPhotoFileName({ url: snapshot.coverPhotoUrl, size: 'card' })] : [],
   );
-  const usedFileNames = new Set([...selectRequiredPhotos(state).keys(), ...coverFileNames]);
-  return Object.keys(state.photoFiles.byFileName).filter(fileName => !usedFileNames.has(fileName));
+  const usedGroups = [...selectRequiredPhotoGroups(state), new Set(coverFileNames)];
+  return Object.keys(state.photoFiles.byFileName).filter(
+    fileName => !usedGroups.some(group => group.has(fileName)),
+  );
 }
 
 /** False when favourites, saved regions or part of the catalog may be absent only because a read failed. */
