@@ -75,6 +75,7 @@ test('writing a review', async ({ phone, page, api, editor, t, capture }) => {
   const textInput = page.getByRole('textbox', { name: t('reviews.form.text') });
   await textInput.fill('Great');
   await getButton(page, t('reviews.form.post')).click();
+  await expect(page.getByText(t('reviews.form.tooShort', { min: 10 }))).toBeInViewport();
   await capture('reviews-write-invalid');
 
   await page.getByRole('link').click();

@@ -1,6 +1,6 @@
 import type { SuggestionInput } from '@kerasma/shared';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -26,6 +26,11 @@ const resolver = createResolver(parseSuggestionDraft);
 
 function isBlank({ name, town, cuisine, note, contact }: SuggestionInput): boolean {
   return [name, town, cuisine, note, contact].every(text => !text?.trim());
+}
+
+/** An invalid text field scrolls into view when it takes the focus. The choice of mistake cannot take it. */
+function revealMistakeTypeError(errors: FieldErrors<SuggestionInput>): void {
+  if (errors.mistakeType) Keyboard.dismiss();
 }
 
 /** Keeps each edit as a draft, and leaves the screen once the suggestion is sent. */
@@ -57,5 +62,5 @@ export function useSuggestionForm(getInitialValues: (state: RootState) => Sugges
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  return { form, submit: () => void form.handleSubmit(send)(), isSending, error };
+  return { form, submit: () => void form.handleSubmit(send, revealMistakeTypeError)(), isSending, error };
 }

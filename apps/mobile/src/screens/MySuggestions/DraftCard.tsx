@@ -1,7 +1,7 @@
 import type { SuggestionInput } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSendSuggestionMutation } from '../../api/suggestions.api';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
@@ -49,36 +49,40 @@ export function DraftCard({ draft }: { draft: SuggestionDraft }): ReactElement {
     });
   }
 
+  const discardButton = (
+    <IconButton
+      icon="trash"
+      iconSize={16}
+      color="textMuted"
+      label={t('suggestions.list.discardDraft', { name: draft.name })}
+      onPress={discardDraft}
+      style={styles.discard}
+    />
+  );
+
   return (
-    <SuggestionCard suggestion={draft} status="draft" sentLabel={t('suggestions.list.notSent')}>
-      <View style={styles.actions}>
-        <View style={styles.buttons}>
-          <ButtonRow>
-            <Button label={t('common.edit')} variant="neutral" isCompact onPress={editDraft} />
-            {parsed.ok && (
-              <Button
-                label={t('suggestions.list.sendAgain')}
-                variant="tinted"
-                isCompact
-                isBusy={isSending}
-                onPress={() => sendDraft(parsed.value)}
-              />
-            )}
-          </ButtonRow>
-        </View>
-        <IconButton
-          icon="trash"
-          iconSize={16}
-          color="textMuted"
-          label={t('suggestions.list.discardDraft', { name: draft.name })}
-          onPress={discardDraft}
-        />
-      </View>
+    <SuggestionCard
+      suggestion={draft}
+      status="draft"
+      sentLabel={t('suggestions.list.notSent')}
+      accessory={discardButton}
+    >
+      <ButtonRow>
+        <Button label={t('common.edit')} variant="neutral" isCompact onPress={editDraft} />
+        {parsed.ok && (
+          <Button
+            label={t('suggestions.list.sendAgain')}
+            variant="tinted"
+            isCompact
+            isBusy={isSending}
+            onPress={() => sendDraft(parsed.value)}
+          />
+        )}
+      </ButtonRow>
     </SuggestionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs, marginRight: -SPACING.sm },
-  buttons: { flex: 1 },
+  discard: { marginVertical: -SPACING.xs, marginRight: -SPACING.md },
 });

@@ -17,6 +17,8 @@ interface SuggestionCardProps {
   suggestion: SuggestionInput;
   status: keyof typeof STATUS_TONES;
   sentLabel: string;
+  /** A control after the status. */
+  accessory?: ReactNode;
   /** Actions. */
   children?: ReactNode;
 }
@@ -25,6 +27,7 @@ export function SuggestionCard({
   suggestion,
   status,
   sentLabel,
+  accessory,
   children,
 }: SuggestionCardProps): ReactElement {
   const { t } = useTranslation();
@@ -36,19 +39,22 @@ export function SuggestionCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
-        <View style={styles.texts}>
-          <AppText variant="rowTitle">
-            {formatName(restaurant ?? suggestion).trim() || t('suggestions.list.untitled')}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {joinTextParts([
-              mistakeType ? t(`suggestions.mistake.${mistakeType}.title`) : town.trim(),
-              sentLabel,
-            ])}
-          </AppText>
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <AppText variant="rowTitle">
+              {formatName(restaurant ?? suggestion).trim() || t('suggestions.list.untitled')}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {joinTextParts([
+                mistakeType ? t(`suggestions.mistake.${mistakeType}.title`) : town.trim(),
+                sentLabel,
+              ])}
+            </AppText>
+          </View>
+          <Badge label={t(`suggestions.status.${status}`)} tone={STATUS_TONES[status]} />
         </View>
-        <Badge label={t(`suggestions.status.${status}`)} tone={STATUS_TONES[status]} />
+        {accessory}
       </View>
       {children}
     </Card>
@@ -67,6 +73,7 @@ export const SentSuggestionCard = memo(function SentSuggestionCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, marginBottom: SPACING.md, paddingVertical: 14 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexBasis: '60%', gap: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  texts: { flexGrow: 1, flexBasis: '50%', gap: 1 },
 });

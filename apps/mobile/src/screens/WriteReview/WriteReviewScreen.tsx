@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
+import type { ReviewInput } from '@kerasma/shared';
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
@@ -28,7 +30,15 @@ export function WriteReviewScreen({ route, navigation }: ScreenProps<'WriteRevie
   const { formatName } = useFormatters();
   const { restaurantId } = route.params;
   const restaurant = useAppSelector(state => selectRestaurant(state, restaurantId));
-  const { form, editedReview, submit, isSaving, error } = useReviewForm(restaurantId);
+  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const { form, editedReview, submit, isSaving, error } = useReviewForm(restaurantId, scrollToError);
+
+  // On a small phone, the message under the stars or under the text can be out of view.
+  // The focus that follows would cancel an animated scroll.
+  function scrollToError(errors: FieldErrors<ReviewInput>): void {
+    if (errors.rating || errors.authorName) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    else scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <Screen>
@@ -36,7 +46,7 @@ export function WriteReviewScreen({ route, navigation }: ScreenProps<'WriteRevie
         <DiscardDraftButton restaurantId={restaurantId} />
       </ScreenHeader>
       <FormProvider {...form}>
-        <ScreenScrollView>
+        <ScreenScrollView ref={scrollRef}>
           <View style={styles.rating}>
             {restaurant && (
               <>

@@ -1,5 +1,5 @@
 import { parseReviewInput, type Review, type ReviewInput } from '@kerasma/shared';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSaveReviewMutation } from '../../api/reviews.api';
@@ -38,7 +38,10 @@ function getInitialValues(state: RootState, restaurantId: string): ReviewInput {
 }
 
 /** Keeps each edit as a draft, and leaves the screen once the review is saved. */
-export function useReviewForm(restaurantId: string): ReviewForm {
+export function useReviewForm(
+  restaurantId: string,
+  onInvalid: (errors: FieldErrors<ReviewInput>) => void,
+): ReviewForm {
   const { t } = useTranslation();
   const { haptics } = useDeviceServices();
   const navigation = useAppNavigation();
@@ -62,5 +65,11 @@ export function useReviewForm(restaurantId: string): ReviewForm {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  return { form, editedReview, submit: () => void form.handleSubmit(sendReview)(), isSaving, error };
+  return {
+    form,
+    editedReview,
+    submit: () => void form.handleSubmit(sendReview, onInvalid)(),
+    isSaving,
+    error,
+  };
 }

@@ -26,13 +26,13 @@ export const reviews: Translation<typeof english> = {
   edited: 'τροποποιήθηκε',
   flagged: 'Αναφέρθηκε',
   age: {
-    days: 'Πριν από {{count}} ημέρες',
-    weeks_one: 'Πριν από μία εβδομάδα',
-    weeks_other: 'Πριν από {{count}} εβδομάδες',
-    months_one: 'Πριν από έναν μήνα',
-    months_other: 'Πριν από {{count}} μήνες',
-    years_one: 'Πριν από έναν χρόνο',
-    years_other: 'Πριν από {{count}} χρόνια',
+    days: 'Πριν {{count}} ημέρες',
+    weeks_one: 'Πριν 1 εβδομάδα',
+    weeks_other: 'Πριν {{count}} εβδομάδες',
+    months_one: 'Πριν 1 μήνα',
+    months_other: 'Πριν {{count}} μήνες',
+    years_one: 'Πριν 1 χρόνο',
+    years_other: 'Πριν {{count}} χρόνια',
   },
   status: {
     link: {

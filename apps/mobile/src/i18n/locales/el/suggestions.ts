@@ -24,7 +24,7 @@ export const suggestions: Translation<typeof english> = {
     emptyTitle: 'Καμία πρόταση ακόμη',
     emptyMessage:
       'Φάγατε καλά κάπου που λείπει από τον οδηγό; Πείτε το στους συντάκτες και δείτε εδώ την απάντηση.',
-    offlineWithDraft: 'Το πρόχειρό σας είναι ασφαλές στο κινητό',
+    offlineWithDraft: 'Το πρόχειρό σας είναι ασφαλές',
     offline: 'Βλέπετε ό,τι έχει αποθηκευτεί στο κινητό',
     untitled: 'Χωρίς όνομα',
     notSent: 'δεν έχει σταλεί',
