@@ -17,9 +17,9 @@ export function addEditorSessionListeners(startListening: StartAppListening): vo
     },
   });
 
-  // Repeats the queries that got 401 while the session was expired.
+  // A sign-in repeats the queries that got 401. A return to the foreground fetches what others changed meanwhile.
   startListening({
-    actionCreator: editorSignedIn,
+    predicate: action => editorSignedIn.match(action) || (appStateChanged.match(action) && action.payload),
     effect(_action, { dispatch }) {
       dispatch(
         api.util.invalidateTags([
@@ -29,13 +29,6 @@ export function addEditorSessionListeners(startListening: StartAppListening): vo
           'BlockedAuthors',
         ]),
       );
-    },
-  });
-
-  startListening({
-    actionCreator: appStateChanged,
-    effect({ payload: isInForeground }, { dispatch }) {
-      if (isInForeground) dispatch(api.util.invalidateTags(['EditorSuggestions', 'FlaggedReviews']));
     },
   });
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { Screen } from '../../components/layout/Screen';
 import { useAppNavigation } from '../../navigation/routes';
@@ -42,18 +41,16 @@ export function EditorScreen(): ReactElement {
           onPress={() => navigation.navigate('RestaurantForm')}
         />
       </PageTitle>
-      <View style={styles.controls}>
-        <SegmentedControl
-          segments={[
-            buildSegment('restaurants'),
-            buildSegment('suggestions', suggestionCount),
-            buildSegment('flagged', flaggedCount),
-          ]}
-          value={section}
-          onChange={setSection}
-        />
-        <OfflineBanner message={t('editor.offline')} />
-      </View>
+      <SegmentedControl
+        segments={[
+          buildSegment('restaurants'),
+          buildSegment('suggestions', suggestionCount),
+          buildSegment('flagged', flaggedCount),
+        ]}
+        value={section}
+        onChange={setSection}
+        style={styles.segments}
+      />
       {section === 'restaurants' && <RestaurantSection />}
       {section === 'suggestions' && <SuggestionQueue />}
       {section === 'flagged' && <FlaggedReviewQueue />}
@@ -62,5 +59,5 @@ export function EditorScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: 10, paddingHorizontal: SCREEN_MARGIN },
+  segments: { marginTop: SPACING.xs, marginBottom: 10, marginHorizontal: SCREEN_MARGIN },
 });

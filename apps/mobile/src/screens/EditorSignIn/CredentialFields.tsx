@@ -17,6 +17,7 @@ export function CredentialFields({ onSubmit }: { onSubmit: () => void }): ReactE
       <FormTextField<Credentials>
         name="email"
         label={t('editor.signIn.email')}
+        errorMessages={{ required: t('editor.signIn.emailRequired') }}
         inputMode="email"
         // Password managers pair the password with the `username` field, not with an `email` field.
         autoComplete="username"
@@ -29,6 +30,7 @@ export function CredentialFields({ onSubmit }: { onSubmit: () => void }): ReactE
       <FormTextField<Credentials>
         name="password"
         label={t('editor.signIn.password')}
+        errorMessages={{ required: t('editor.signIn.passwordRequired') }}
         secureTextEntry={!isPasswordVisible}
         autoComplete="current-password"
         autoCapitalize="none"

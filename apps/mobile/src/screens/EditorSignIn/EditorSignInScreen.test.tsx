@@ -1,6 +1,6 @@
 import { buildRestaurant, buildSuggestion } from '@kerasma/shared/test';
 import { screen } from '@testing-library/react-native';
-import { openTab, renderEditorTab, submitCredentials } from '../../../test/editorSteps';
+import { buildDraft, openTab, renderEditorTab, submitCredentials } from '../../../test/editorSteps';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/searchSteps';
 
@@ -40,7 +40,8 @@ describe('signing in', () => {
 
     await pressButton(app, 'Sign in');
 
-    expect(screen.getAllByText('Fill this in')).toHaveLength(2);
+    expect(screen.getByText('Enter your email')).toBeOnTheScreen();
+    expect(screen.getByText('Enter your password')).toBeOnTheScreen();
     expect(app.server.getRequests('POST /editor/sessions')).toEqual([]);
   });
 
@@ -102,6 +103,16 @@ describe('after a 401', () => {
     await submitCredentials(app, app.server.editorCredentials);
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('To Steki');
+  });
+
+  it('loads a form that got the 401 after signing in', async () => {
+    const app = await renderEditorTab({ restaurants: [buildDraft({ name: 'Dyo Lemonies' })] });
+    app.server.revokeEditorTokens();
+    await pressButton(app, /Dyo Lemonies/);
+
+    await submitCredentials(app, app.server.editorCredentials);
+
+    expect(await screen.findByDisplayValue('Dyo Lemonies')).toBeOnTheScreen();
   });
 
   it('removes the Editor tab when sign-in is dismissed', async () => {

@@ -8,7 +8,7 @@ import { ChipGroup } from '../../components/controls/ChipGroup';
 import { Touchable } from '../../components/controls/Touchable';
 import { TONES } from '../../components/feedback/tones';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme';
 import { ACTION_TONES, filterRows, type RowFilter } from './importReport';
 
 interface ReportFiltersProps {
@@ -42,14 +42,10 @@ export function ReportFilters({ report, value, onChange }: ReportFiltersProps): 
             onPress={() => onChange(action)}
             style={[styles.tile, action === value && styles.selected]}
           >
-            <AppText
-              variant="heading"
-              color={count > 0 ? TONES[ACTION_TONES[action]].content : 'text'}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <AppText variant="section" color={count > 0 ? TONES[ACTION_TONES[action]].content : 'text'}>
               {formatNumber(count)}
             </AppText>
-            <AppText variant="caption">{t(`editor.spreadsheet.counts.${action}`)}</AppText>
+            <AppText variant="label">{t(`editor.spreadsheet.counts.${action}`)}</AppText>
           </Touchable>
         ))}
       </View>
@@ -84,12 +80,17 @@ const useStyles = createThemedStyles(colors => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 76,
+    flexBasis: '40%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    paddingVertical: 10,
-    paddingHorizontal: SPACING.xs,
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     borderWidth: 1,
-    borderRadius: RADII.button,
+    borderRadius: RADII.input,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },

@@ -62,7 +62,7 @@ describe('import', () => {
   it('describes each problem and change by row and column', async () => {
     await renderDryRun();
 
-    expect(screen.getByText('phone: “ask”. Not a phone number')).toBeOnTheScreen();
+    expect(screen.getByText('phone: “ask”. Not a valid phone number')).toBeOnTheScreen();
     expect(screen.getByText('Row 3 · Changes email')).toBeOnTheScreen();
     expect(screen.getByText('Same restaurant as row 2')).toBeOnTheScreen();
   });

@@ -23,6 +23,8 @@ export const editor: Translation<typeof english> = {
     expiredMessage: 'Συνδεθείτε ξανά για να συνεχίσετε από εκεί που μείνατε. Οι αλλαγές σας δεν χάθηκαν.',
     email: 'Email',
     password: 'Κωδικός πρόσβασης',
+    emailRequired: 'Γράψτε το email σας',
+    passwordRequired: 'Γράψτε τον κωδικό σας',
     showPassword: 'Εμφάνιση κωδικού',
     hidePassword: 'Απόκρυψη κωδικού',
     forgotten: 'Ξεχάσατε τον κωδικό σας; Ζητήστε νέο από τον διαχειριστή του οδηγού.',
@@ -43,6 +45,7 @@ export const editor: Translation<typeof english> = {
       coordinates: 'σημείο στον χάρτη',
       name: 'όνομα',
     },
+    ready: 'Έτοιμο για δημοσίευση',
     unsaved: 'Μη αποθηκευμένες αλλαγές',
     unsavedNew: 'Μη αποθηκευμένο νέο εστιατόριο',
     continueEditing: 'Συνεχίστε από εκεί που μείνατε',
@@ -57,7 +60,7 @@ export const editor: Translation<typeof english> = {
   suggestions: {
     accept: 'Αποδοχή',
     reject: 'Απόρριψη',
-    rejectTitle: 'Να απορριφθεί το «{{name}}»;',
+    rejectTitle: 'Απόρριψη: «{{name}}»;',
     rejectMessage: 'Ο αποστολέας θα δει ότι δεν έγινε δεκτό. Η απόρριψη δεν αναιρείται.',
     confirmReject: 'Ναι, απόρριψη',
     rejected: 'Το «{{name}}» απορρίφθηκε',
@@ -120,8 +123,8 @@ export const editor: Translation<typeof english> = {
     importing: 'Αποθήκευση των εστιατορίων',
     stages: {
       dryRun: {
-        title: 'Δεν έχει αποθηκευτεί τίποτα ακόμη',
-        message: 'Οι τιμές με πρόβλημα αγνοούνται. Η υπόλοιπη γραμμή εισάγεται, εκτός αν παραλείπεται.',
+        title: 'Δεν αποθηκεύτηκε ακόμη',
+        message: 'Οι τιμές με πρόβλημα αγνοούνται και η υπόλοιπη γραμμή εισάγεται.',
       },
       noChanges: { title: 'Τίποτα για εισαγωγή', message: 'Καμία γραμμή του αρχείου δεν αλλάζει τον οδηγό.' },
       imported: {
@@ -149,7 +152,7 @@ export const editor: Translation<typeof english> = {
       invalid: 'Δεν διαβάζεται',
       invalidEmail: 'Δεν είναι διεύθυνση email',
       invalidUrl: 'Δεν είναι διεύθυνση ιστοσελίδας',
-      invalidPhone: 'Δεν είναι αριθμός τηλεφώνου',
+      invalidPhone: 'Μη έγκυρος αριθμός τηλεφώνου',
       multiplePhones: 'Περισσότεροι από ένας αριθμοί',
       invalidContact: 'Δεν είναι τηλέφωνο ή ιστοσελίδα',
       invalidTime: 'Γράψτε το ωράριο όπως 12:00-16:00',

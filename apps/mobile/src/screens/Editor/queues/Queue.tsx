@@ -10,6 +10,7 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useShowFailure } from '../../../hooks/useShowFailure';
 import { RADII, SCREEN_MARGIN, SPACING, type IconName } from '../../../theme';
+import { EditorOfflineBanner } from '../EditorOfflineBanner';
 
 const SKELETON_CARD_HEIGHT = 160;
 
@@ -67,6 +68,7 @@ export function Queue<Item extends { id: string }>({
           {renderCard(item)}
         </View>
       )}
+      ListHeaderComponent={EditorOfflineBanner}
       contentContainerStyle={{ paddingBottom }}
       {...refreshProps}
     />

@@ -61,9 +61,16 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
       }
       title={name}
       subtitle={
-        <AppText selectable variant="caption" color="textMuted">
-          {joinTextParts([cuisine, town, contact && formatContact(contact)])}
-        </AppText>
+        <>
+          <AppText variant="caption" color="textMuted">
+            {joinTextParts([cuisine, town])}
+          </AppText>
+          {!!contact && (
+            <AppText selectable variant="caption" color="textMuted">
+              {formatContact(contact)}
+            </AppText>
+          )}
+        </>
       }
       createdAt={suggestion.createdAt}
     >

@@ -55,6 +55,11 @@ export const EditorRestaurantRow = memo(function EditorRestaurantRow({
               {missingFieldsText}
             </AppText>
           )}
+          {restaurant.status === 'draft' && restaurant.missingFields.length === 0 && (
+            <AppText variant="caption" color="success">
+              {t('editor.restaurants.ready')}
+            </AppText>
+          )}
           {hasUnsavedChanges && (
             <View style={styles.unsaved}>
               <Icon name="edit" size={11} color="accent" />

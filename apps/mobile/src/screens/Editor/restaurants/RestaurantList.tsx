@@ -16,6 +16,7 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useShowFailure } from '../../../hooks/useShowFailure';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SCREEN_MARGIN } from '../../../theme';
+import { EditorOfflineBanner } from '../EditorOfflineBanner';
 import { EditorRestaurantRow, THUMBNAIL_SIZE } from './EditorRestaurantRow';
 import { NoRestaurants } from './NoRestaurants';
 
@@ -63,7 +64,10 @@ export function RestaurantList({ filter, onResetFilter }: RestaurantListProps): 
   }
   if (!restaurants?.length) return <ListSkeleton thumbnailSize={THUMBNAIL_SIZE} />;
 
-  const loadNextPage = (): void => void (hasNextPage && fetchNextPage());
+  function loadNextPage(): void {
+    if (hasNextPage) void fetchNextPage();
+  }
+
   const nextPageFooter =
     error && !isFetching ? (
       <Button label={t('common.retry')} variant="tinted" onPress={loadNextPage} style={styles.retry} />
@@ -79,6 +83,7 @@ export function RestaurantList({ filter, onResetFilter }: RestaurantListProps): 
       keyExtractor={restaurant => restaurant.id}
       renderItem={renderRow}
       ItemSeparatorComponent={ListDivider}
+      ListHeaderComponent={EditorOfflineBanner}
       ListFooterComponent={hasNextPage ? nextPageFooter : null}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}

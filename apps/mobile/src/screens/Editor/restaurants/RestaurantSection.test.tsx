@@ -24,6 +24,12 @@ it('shows what a draft still needs', async () => {
   expect(screen.getByRole('button', { name: /Dyo Lemonies/ })).toHaveTextContent(/Needs a photo/);
 });
 
+it('says when a draft is ready to publish', async () => {
+  await renderEditorTab({ restaurants: [buildDraft()] });
+
+  expect(screen.getByText('Ready to publish')).toBeOnTheScreen();
+});
+
 it('filters by a status chip that shows its count', async () => {
   const { user, waitUntilIdle } = await renderEditorTab({ restaurants });
 

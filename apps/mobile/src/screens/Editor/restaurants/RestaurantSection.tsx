@@ -18,7 +18,9 @@ export function RestaurantSection(): ReactElement {
   const [status, setStatus] = useState<RestaurantStatus>();
   const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const filter = useMemo(() => ({ status, query }), [status, query]);
-  const { data } = useListEditorRestaurantsInfiniteQuery(filter);
+  const { data, currentData, isError } = useListEditorRestaurantsInfiniteQuery(filter);
+  // `data` holds the previous filter's counts while a request is in flight, which keeps the chips from jumping.
+  const statusCounts = (isError ? currentData : data)?.pages[0]?.statusCounts;
 
   function resetFilter(): void {
     setSearchText('');
@@ -34,7 +36,7 @@ export function RestaurantSection(): ReactElement {
           onChangeText={setSearchText}
         />
       </View>
-      <StatusChips value={status} counts={data?.pages[0]?.statusCounts} onChange={setStatus} />
+      <StatusChips value={status} counts={statusCounts} onChange={setStatus} />
       <UnsavedRestaurantRow />
       <RestaurantList filter={filter} onResetFilter={resetFilter} />
     </>
