@@ -29,6 +29,7 @@ export function UnsavedRestaurantRow(): ReactElement | null {
 const useStyles = createThemedStyles(colors => ({
   card: {
     marginTop: 6,
+    marginBottom: SPACING.xs,
     marginHorizontal: SCREEN_MARGIN,
     paddingVertical: 0,
     paddingHorizontal: SPACING.md,
