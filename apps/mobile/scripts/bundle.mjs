@@ -21,8 +21,9 @@ function buildBundle(platform) {
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
-    // As in the Gradle and Xcode builds, which leave optimisation to hermesc.
+    // Both as in the Gradle and Xcode builds. They leave optimisation to hermesc.
     '--minify=false',
+    '--reset-cache',
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
@@ -42,7 +43,8 @@ function assertNoForbiddenSource(bundlePath) {
 
 function compileBytecode(bundlePath) {
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
-  // -output-source-map moves the debug information out of the bytecode.
+  // Gradle's flags. -output-source-map moves the debug information out of the bytecode; Xcode passes it only
+  // when SOURCEMAP_FILE is set.
   runCommand(HERMESC_PATH, [
     '-emit-binary',
     '-O',
