@@ -30,7 +30,7 @@ test('favourites', async ({ phone, page, api, editor, t, language, capture }) =>
   await phone.swipeLeft(page.getByRole('button', { name: new RegExp(`^${names[2]}`) }));
   await capture('favourites-offline-swipe');
 
-  await page.getByText(t('common.remove'), { exact: true }).nth(1).click();
+  await page.getByRole('button', { name: t('restaurant.removeFavourite', { name: names[3] }) }).click();
   await expect(page.getByRole('button', { name: t('common.undo') })).toBeVisible();
   await capture('favourites-undo');
 });
