@@ -19,8 +19,8 @@ export async function renderForm(restaurant?: EditorRestaurant) {
 
   /** Presses the last match, which is the one on a sheet, then waits for what follows. */
   async function pressControl(name: string | RegExp, role = 'button') {
-    const controls = screen.getAllByRole(role, { name });
-    await app.user.press(controls[controls.length - 1]);
+    const control = screen.queryAllByRole(role, { name }).pop() ?? screen.getByRole(role, { name });
+    await app.user.press(control);
     await app.advanceTime(SHEET_TRANSITION_MS);
     await app.waitUntilIdle();
   }

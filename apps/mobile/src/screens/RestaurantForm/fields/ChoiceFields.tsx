@@ -9,6 +9,7 @@ import {
 } from '@kerasma/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { Field, type FieldProps } from '../../../components/forms/Field';
@@ -121,8 +122,14 @@ export function RegionField(): ReactElement {
           label={labels[region]}
           isSelected={value === region}
           onPress={() => updateValue(() => region)}
+          style={styles.regionChip}
         />
       ))}
     </ChipField>
   );
 }
+
+const styles = StyleSheet.create({
+  // The four regions then fit on one line of most phones.
+  regionChip: { paddingHorizontal: 11 },
+});
