@@ -6,6 +6,7 @@ import { getLocalizedText } from '../labels';
 import type { CatalogRestaurant, VoteCounts } from '../schemas';
 import { summarizeAreas, type AreaSummary } from './areas';
 import { createCatalogText, indexRestaurant, type CatalogText } from './catalogText';
+import { getRestaurantFacetMasks, type FacetMasks } from './facets';
 import { getLikeScore, NO_VOTES } from './likes';
 import { sortByKey } from './sortByKey';
 import { findTextMatches, type TextMatches } from './textMatches';
@@ -29,6 +30,8 @@ export interface CatalogIndex {
   readonly catalogText: CatalogText;
   getTextMatches: (text: string) => TextMatches;
   getAreas: () => AreaSummary[];
+  /** For each restaurant index. */
+  getFacetMasks: () => FacetMasks[];
   getOpenPredicate: (date: string, time: string) => RestaurantPredicate;
   /** In meters, for each restaurant index. */
   getDistances: (lat: number, lng: number) => number[];
@@ -48,6 +51,7 @@ export function createCatalogIndex(restaurants: readonly CatalogRestaurant[]): C
       return findTextMatches(index.catalogText, text);
     }),
     getAreas: memoizeOne(() => summarizeAreas(restaurants)),
+    getFacetMasks: memoizeOne(() => restaurants.map(getRestaurantFacetMasks)),
     getOpenPredicate: memoizeOne((date, time): RestaurantPredicate => {
       const islandTime = { date, time };
       const results = new Array<boolean | undefined>(restaurants.length);

@@ -1,5 +1,6 @@
 import { getIslandTime, getMonthNumber } from '../hours';
 import type { CatalogIndex, RestaurantPredicate } from './catalogIndex';
+import { matchesFacets, toFacetMasks, type FacetMasks } from './facets';
 import type { SearchFilter } from './searchFilter';
 
 /** An area narrows its own region, and other selected regions stay whole. */
@@ -18,26 +19,31 @@ function createAreaPredicate(
     areaRegions.includes(restaurant.region) ? restaurant.area === area : keepsOtherRegions;
 }
 
+function createFacetPredicate(index: CatalogIndex, filterMasks: FacetMasks): RestaurantPredicate {
+  const restaurantMasks = index.getFacetMasks();
+  return (_restaurant, restaurantIndex) => {
+    const masks = restaurantMasks[restaurantIndex];
+    return masks !== undefined && matchesFacets(masks, filterMasks);
+  };
+}
+
 export function createOpenPredicate(index: CatalogIndex, instant: Date): RestaurantPredicate {
   const { date, time } = getIslandTime(instant);
   return index.getOpenPredicate(date, time);
 }
 
-/** Returns a predicate for each criterion of `filter` except its text, the cheapest first. */
+/** Returns the predicates for the criteria of `filter` except its text, the cheapest first. */
 export function listFilterPredicates(
   index: CatalogIndex,
   filter: SearchFilter,
   now: Date,
 ): RestaurantPredicate[] {
-  const { regions, priceLevels, cuisines } = filter;
+  const filterMasks = toFacetMasks(filter);
   const predicates: RestaurantPredicate[] = [];
 
-  if (regions.length > 0) predicates.push(({ region }) => regions.includes(region));
+  if (Object.values(filterMasks).some(mask => mask !== 0))
+    predicates.push(createFacetPredicate(index, filterMasks));
   if (filter.area) predicates.push(createAreaPredicate(index, filter));
-  if (priceLevels.length > 0) predicates.push(({ priceLevel }) => priceLevels.includes(priceLevel));
-  if (cuisines.length > 0)
-    predicates.push(restaurant => restaurant.cuisines.some(cuisine => cuisines.includes(cuisine)));
-  for (const feature of filter.features) predicates.push(({ features }) => features.includes(feature));
   if (filter.openThisMonth) {
     const month = getMonthNumber(getIslandTime(now).date);
     predicates.push(({ seasonMonths }) => seasonMonths.includes(month));
