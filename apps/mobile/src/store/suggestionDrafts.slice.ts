@@ -1,26 +1,34 @@
-import type { Suggestion, SuggestionInput } from '@kerasma/shared';
+import type { Suggestion } from '@kerasma/shared';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { suggestionsApi } from '../api/suggestions.api';
 import { dinerDataDeleted } from './dinerDataDeleted';
-
-/** Holds the text as typed. Its `id` is sent too, so that a resend cannot create a duplicate. */
-export type SuggestionDraft = SuggestionInput & { id: string };
+import { parseSuggestionDraft, type SuggestionDraft } from './parseSuggestionDraft';
 
 interface SuggestionDraftsState {
   /** Newest first. */
   drafts: SuggestionDraft[];
-  /** The server's last answer, kept for offline use. Newest first. */
+  /** The server's last response, kept for offline use. Newest first. */
   sent: Suggestion[];
 }
 
 const initialState: SuggestionDraftsState = { drafts: [], sent: [] };
+
+/** Also true when the request arrived and its response was lost, once the list has been fetched. */
+function isDraftSent(draft: SuggestionDraft, sent: Suggestion[]): boolean {
+  const request = parseSuggestionDraft(draft);
+  return request.ok && sent.some(({ id }) => id === request.value.id);
+}
+
+function storeSentSuggestions(state: SuggestionDraftsState, sent: Suggestion[]): void {
+  state.sent = sent;
+  state.drafts = state.drafts.filter(draft => !isDraftSent(draft, sent));
+}
 
 export const suggestionDraftsSlice = createSlice({
   name: 'suggestionDrafts',
   initialState,
   reducers: {
     suggestionDraftSaved(state, { payload: draft }: PayloadAction<SuggestionDraft>) {
-      if (state.sent.some(({ id }) => id === draft.id)) return;
       const index = state.drafts.findIndex(({ id }) => id === draft.id);
       if (index === -1) state.drafts.unshift(draft);
       else state.drafts[index] = draft;
@@ -33,18 +41,16 @@ export const suggestionDraftsSlice = createSlice({
     builder
       .addCase(dinerDataDeleted, () => initialState)
       .addMatcher(suggestionsApi.endpoints.listOwnSuggestions.matchFulfilled, (state, { payload }) => {
-        // A draft whose response was lost is already on the server.
-        state.drafts = state.drafts.filter(draft => !payload.items.some(({ id }) => id === draft.id));
-        state.sent = payload.items;
+        storeSentSuggestions(state, payload.items);
       })
       .addMatcher(
         suggestionsApi.endpoints.sendSuggestion.matchFulfilled,
         (state, { payload: suggestion }) => {
-          state.drafts = state.drafts.filter(({ id }) => id !== suggestion.id);
-          state.sent = [suggestion, ...state.sent.filter(({ id }) => id !== suggestion.id)];
+          storeSentSuggestions(state, [suggestion, ...state.sent.filter(({ id }) => id !== suggestion.id)]);
         },
       ),
   selectors: {
+    selectSuggestionDraftCount: state => state.drafts.length,
     selectSuggestionDraft: (state, draftId: string | undefined) =>
       state.drafts.find(({ id }) => id === draftId),
     selectMistakeDraft: (state, restaurantId: string) =>
@@ -58,5 +64,5 @@ export const suggestionDraftsSlice = createSlice({
 });
 
 export const { suggestionDraftSaved, suggestionDraftDiscarded } = suggestionDraftsSlice.actions;
-export const { selectSuggestionDraft, selectMistakeDraft, selectOwnSuggestions } =
+export const { selectSuggestionDraftCount, selectSuggestionDraft, selectMistakeDraft, selectOwnSuggestions } =
   suggestionDraftsSlice.selectors;

@@ -9,14 +9,15 @@ import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useOnFormChange } from '../../hooks/useOnFormChange';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
+import { parseSuggestionDraft, type SuggestionDraft } from '../../store/parseSuggestionDraft';
 import type { RootState } from '../../store/store';
 import { suggestionDraftDiscarded, suggestionDraftSaved } from '../../store/suggestionDrafts.slice';
 import { useShowToast } from '../feedback/Toast';
 import { createResolver } from '../forms/createResolver';
-import { parseSuggestionDraft } from './parseSuggestionDraft';
+import { describeSentSuggestion } from './describeSentSuggestion';
 
 export interface SuggestionForm {
-  form: UseFormReturn<SuggestionInput>;
+  form: UseFormReturn<SuggestionDraft, unknown, SuggestionInput>;
   submit: () => void;
   isSending: boolean;
   error: unknown;
@@ -42,25 +43,32 @@ export function useSuggestionForm(getInitialValues: (state: RootState) => Sugges
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const [sendSuggestion, { isLoading: isSending, error }] = useSendSuggestionMutation();
-  const [defaultValues] = useState(() => getInitialValues(store.getState()));
-  const [id] = useState(() => defaultValues.id ?? createUuid());
+  const [defaultValues] = useState<SuggestionDraft>(() => ({
+    id: createUuid(),
+    ...getInitialValues(store.getState()),
+  }));
   const form = useForm({ resolver, defaultValues });
 
-  useOnFormChange(form.subscribe, values =>
-    dispatch(isBlank(values) ? suggestionDraftDiscarded(id) : suggestionDraftSaved({ ...values, id })),
+  useOnFormChange(form.subscribe, draft =>
+    dispatch(isBlank(draft) ? suggestionDraftDiscarded(draft.id) : suggestionDraftSaved(draft)),
   );
 
-  async function send(input: SuggestionInput): Promise<void> {
+  async function sendDraft(input: SuggestionInput): Promise<void> {
     Keyboard.dismiss();
-    const { data: suggestion } = await sendSuggestion({ ...input, id });
+    const { data: suggestion } = await sendSuggestion(input);
     haptics.trigger(suggestion ? 'success' : 'error');
     if (!suggestion) return;
 
     showToast({
-      message: suggestion.restaurantId ? t('suggestions.mistake.sent') : t('suggestions.form.sent'),
+      message: describeSentSuggestion(suggestion, t),
     });
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  return { form, submit: () => void form.handleSubmit(send, revealMistakeTypeError)(), isSending, error };
+  return {
+    form,
+    submit: () => void form.handleSubmit(sendDraft, revealMistakeTypeError)(),
+    isSending,
+    error,
+  };
 }

@@ -7,15 +7,12 @@ import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
 import { IconButton } from '../../components/controls/IconButton';
 import { useShowToast } from '../../components/feedback/Toast';
-import { parseSuggestionDraft } from '../../components/suggestions/parseSuggestionDraft';
+import { describeSentSuggestion } from '../../components/suggestions/describeSentSuggestion';
 import { useShowFailure } from '../../hooks/useShowFailure';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
-import {
-  suggestionDraftDiscarded,
-  suggestionDraftSaved,
-  type SuggestionDraft,
-} from '../../store/suggestionDrafts.slice';
+import { parseSuggestionDraft, type SuggestionDraft } from '../../store/parseSuggestionDraft';
+import { suggestionDraftDiscarded, suggestionDraftSaved } from '../../store/suggestionDrafts.slice';
 import { SPACING } from '../../theme';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -35,10 +32,9 @@ export function DraftCard({ draft }: { draft: SuggestionDraft }): ReactElement {
   }
 
   function sendDraft(input: SuggestionInput): void {
-    const message = restaurantId ? t('suggestions.mistake.sent') : t('suggestions.form.sent');
     sendSuggestion(input)
       .unwrap()
-      .then(() => showToast({ message }), showFailure);
+      .then(suggestion => showToast({ message: describeSentSuggestion(suggestion, t) }), showFailure);
   }
 
   function discardDraft(): void {
@@ -54,7 +50,9 @@ export function DraftCard({ draft }: { draft: SuggestionDraft }): ReactElement {
       icon="trash"
       iconSize={16}
       color="textMuted"
-      label={t('suggestions.list.discardDraft', { name: draft.name })}
+      label={t('suggestions.list.discardDraft', {
+        name: draft.name.trim() || t('suggestions.list.untitled'),
+      })}
       onPress={discardDraft}
       style={styles.discard}
     />

@@ -60,6 +60,7 @@ describe('suggesting a place', () => {
 
   it.each([
     [{ failure: 'network' }, 'You’re offline'],
+    [{ failure: 'captivePortal' }, 'You’re offline'],
     [{ failure: 'internalError' }, 'A problem on our side'],
     [{ failure: 'suggestionLimitReached' }, /You’ve sent 5 suggestions today/],
     [{ delayMs: Infinity }, 'The connection is too slow'],
@@ -85,6 +86,18 @@ describe('suggesting a place', () => {
 
     expect(server.getRequests(SEND_ROUTE)).toHaveLength(2);
     expect(server.state.suggestions).toHaveLength(1);
+  });
+
+  it('delivers an edit that follows a lost response', async () => {
+    const { writeSuggestion, pressButtons, server, user } = await renderSuggestions();
+    server.setFaultOnce(SEND_ROUTE, { failure: 'lostResponse' });
+    await writeSuggestion();
+    await pressButtons('Send suggestion');
+
+    await user.paste(screen.getByLabelText('What makes it good?'), 'On the sand');
+    await pressButtons('Send suggestion');
+
+    expect(server.state.suggestions.at(-1)).toMatchObject({ note: 'On the sand' });
   });
 });
 
@@ -132,6 +145,32 @@ describe('my suggestions', () => {
 
     expect(screen.getByText('New')).toBeOnTheScreen();
     expect(screen.queryByText('Draft')).not.toBeOnTheScreen();
+  });
+
+  it('keeps a draft that was edited after its response was lost', async () => {
+    const { writeSuggestion, pressButtons, server, user } = await renderSuggestions();
+    server.setFaultOnce(SEND_ROUTE, { failure: 'lostResponse' });
+    await writeSuggestion();
+    await pressButtons('Send suggestion');
+
+    await user.paste(screen.getByLabelText('Town or village'), 'Sitia');
+    await pressButtons('Back', /My suggestions/);
+
+    expect(screen.getByText('Sitia · not sent yet')).toBeOnTheScreen();
+  });
+
+  it('keeps a draft through a launch that cannot read storage', async () => {
+    const { writeSuggestion, restartApp, openList, device } = await renderSuggestions();
+    await writeSuggestion();
+    device.keyValueStorage.failsReads = true;
+    await restartApp();
+    await openList();
+
+    device.keyValueStorage.failsReads = false;
+    await restartApp();
+    await openList();
+
+    expect(screen.getByText('Mochlos · not sent yet')).toBeOnTheScreen();
   });
 
   it('shows the stored statuses offline', async () => {

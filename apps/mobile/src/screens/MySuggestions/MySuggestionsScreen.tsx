@@ -1,5 +1,5 @@
 import type { Suggestion } from '@kerasma/shared';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,24 +8,24 @@ import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
+import { LoadFailureBanner } from '../../components/feedback/LoadFailureBanner';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
+import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { LoadFailureBanner } from '../../components/reviews/LoadFailureBanner';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectIsOffline } from '../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectOwnSuggestions, type SuggestionDraft } from '../../store/suggestionDrafts.slice';
+import type { SuggestionDraft } from '../../store/parseSuggestionDraft';
+import { selectOwnSuggestions, selectSuggestionDraftCount } from '../../store/suggestionDrafts.slice';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../theme';
 import { DraftCard } from './DraftCard';
 import { SentSuggestionCard } from './SuggestionCard';
 
 const SKELETON_CARD_COUNT = 3;
-// FlashList would otherwise keep a new draft above the top edge.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 type OwnSuggestion = Suggestion | SuggestionDraft;
 
@@ -58,28 +58,31 @@ function SuggestionList({ onSuggest }: { onSuggest: () => void }): ReactElement 
     refetchOnMountOrArgChange: true,
   });
   const suggestions = useAppSelector(selectOwnSuggestions);
-  const hasDraft = useAppSelector(state => state.suggestionDrafts.drafts.length > 0);
+  const draftCount = useAppSelector(selectSuggestionDraftCount);
   const isOffline = useAppSelector(selectIsOffline);
   const refreshProps = usePullToRefresh(refetch);
   const paddingBottom = useBottomInset();
 
   if (suggestions.length > 0) {
     return (
-      <FlashList
+      <List
         data={suggestions}
         keyExtractor={getSuggestionKey}
         renderItem={renderCard}
         ListHeaderComponent={
           <View style={(isOffline || !!error) && styles.notice}>
             <OfflineBanner
-              message={hasDraft ? t('suggestions.list.offlineWithDraft') : t('suggestions.list.offline')}
+              message={
+                draftCount > 0
+                  ? t('suggestions.list.offlineWithDrafts', { count: draftCount })
+                  : t('suggestions.list.offline')
+              }
             />
             {!isOffline && (
               <LoadFailureBanner error={error} message={t('suggestions.list.offline')} onRetry={refetch} />
             )}
           </View>
         }
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{ ...styles.content, paddingBottom }}
         {...refreshProps}
       />

@@ -24,7 +24,10 @@ export const suggestions: Translation<typeof english> = {
     emptyTitle: 'Καμία πρόταση ακόμη',
     emptyMessage:
       'Φάγατε καλά κάπου που λείπει από τον οδηγό; Πείτε το στους συντάκτες και δείτε εδώ την απάντηση.',
-    offlineWithDraft: 'Το πρόχειρό σας είναι ασφαλές',
+    offlineWithDrafts_one: 'Το πρόχειρό σας έχει αποθηκευτεί',
+    offlineWithDrafts_other: 'Τα πρόχειρά σας έχουν αποθηκευτεί',
+    draftCount_one: '{{count}} πρόχειρο',
+    draftCount_other: '{{count}} πρόχειρα',
     offline: 'Βλέπετε ό,τι έχει αποθηκευτεί στο κινητό',
     untitled: 'Χωρίς όνομα',
     notSent: 'δεν έχει σταλεί',
