@@ -1,5 +1,5 @@
 import type { Region } from '@kerasma/shared';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type DownloadFailure = 'network' | 'server' | 'storage';
 
@@ -12,6 +12,8 @@ interface OfflineGuideState {
 
 const initialState: OfflineGuideState = { savedRegions: [], downloads: {} };
 
+export const photoDownloadsResumed = createAction('offlineGuide/photoDownloadsResumed');
+
 export const offlineGuideSlice = createSlice({
   name: 'offlineGuide',
   initialState,
@@ -21,9 +23,6 @@ export const offlineGuideSlice = createSlice({
     },
     regionRemoved(state, { payload: region }: PayloadAction<Region>) {
       state.savedRegions = state.savedRegions.filter(savedRegion => savedRegion !== region);
-    },
-    photoDownloadsResumed(state) {
-      state.downloads.failure = undefined;
     },
     photoDownloadsStarted(state) {
       state.downloads.failure = undefined;
@@ -38,11 +37,6 @@ export const offlineGuideSlice = createSlice({
   },
 });
 
-export const {
-  regionsSaved,
-  regionRemoved,
-  photoDownloadsResumed,
-  photoDownloadsStarted,
-  photoDownloadsFailed,
-} = offlineGuideSlice.actions;
+export const { regionsSaved, regionRemoved, photoDownloadsStarted, photoDownloadsFailed } =
+  offlineGuideSlice.actions;
 export const { selectSavedRegions, selectDownloadFailure } = offlineGuideSlice.selectors;

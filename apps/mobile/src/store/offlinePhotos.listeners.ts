@@ -11,10 +11,11 @@ import {
 } from './offlineGuide.slice';
 import {
   selectIsStoredStateComplete,
-  selectRegionPhotos,
+  selectRegionPlan,
   selectUnusedFileNames,
 } from './offlinePhotos.selectors';
 import { downloadMissingPhotos, removePhotoFiles } from './offlinePhotos.thunks';
+import { isFilePlanned } from './photoPlan';
 import type { RootState, StartAppListening } from './store';
 
 /** Longer than the Undo toast, so a favourite that is restored offline still has its photos. */
@@ -60,9 +61,11 @@ export function addOfflinePhotoListeners(startListening: StartAppListening): voi
   startListening({
     actionCreator: regionRemoved,
     async effect({ payload: region }, { dispatch, getState }) {
-      const regionPhotos = selectRegionPhotos(getState(), region);
+      const regionPlan = selectRegionPlan(getState(), region);
       await dispatch(
-        removePhotoFiles(selectUnusedFileNames(getState()).filter(name => regionPhotos.has(name))),
+        removePhotoFiles(
+          selectUnusedFileNames(getState()).filter(fileName => isFilePlanned(regionPlan, fileName)),
+        ),
       );
     },
   });

@@ -1,11 +1,10 @@
-import { getOfflinePhotos, type CatalogRestaurant, type OfflinePhoto, type Region } from '@kerasma/shared';
+import { getOfflinePhotos, type OfflinePhoto, type Region } from '@kerasma/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRestaurant, selectRestaurants } from './catalog/catalog.selectors';
 import { selectSavedRegions } from './offlineGuide.slice';
-import { getPhotoFileName } from './photoFiles.slice';
+import { getPhotoFileName, selectFileShards } from './photoFiles.slice';
+import { createPhotoPlan, isFilePlanned, listShardStatuses, type PhotoPlan } from './photoPlan';
 import type { RootState } from './store';
-
-type PhotosByFileName = Map<string, OfflinePhoto>;
 
 interface RegionProgress {
   photoCount: number;
@@ -13,56 +12,53 @@ interface RegionProgress {
   storedBytes: number;
 }
 
-function indexPhotos(restaurants: CatalogRestaurant[]): PhotosByFileName {
-  return new Map(restaurants.flatMap(getOfflinePhotos).map(photo => [getPhotoFileName(photo), photo]));
-}
-
-export const selectRegionPhotos = createSelector(
+export const selectRegionPlan = createSelector(
   [selectRestaurants, (_state: RootState, region: Region) => region],
-  (restaurants, region) => indexPhotos(restaurants.filter(restaurant => restaurant.region === region)),
+  (restaurants, region) =>
+    createPhotoPlan(restaurants.filter(restaurant => restaurant.region === region).flatMap(getOfflinePhotos)),
 );
 
 export const selectRegionProgress = createSelector(
-  [selectRegionPhotos, (state: RootState) => state.photoFiles.byFileName],
-  (photos, filesByName): RegionProgress => {
-    const files = Array.from(photos.keys(), fileName => filesByName[fileName]).filter(
-      file => file !== undefined,
-    );
-    const storedBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
-    return { photoCount: photos.size, storedCount: files.length, storedBytes };
+  [selectRegionPlan, selectFileShards],
+  (plan, shardsByKey) => {
+    const progress: RegionProgress = { photoCount: 0, storedCount: 0, storedBytes: 0 };
+    for (const { missingPhotos, storedCount, storedBytes } of listShardStatuses(plan, shardsByKey)) {
+      progress.photoCount += missingPhotos.length + storedCount;
+      progress.storedCount += storedCount;
+      progress.storedBytes += storedBytes;
+    }
+    return progress;
   },
 );
 
-/** The photos of listed favourites, then those of each saved region. */
-function selectRequiredPhotoGroups(state: RootState): PhotosByFileName[] {
+/** The plan of the listed favourites, then that of each saved region. */
+function selectRequiredPlans(state: RootState): PhotoPlan[] {
   const favourites = Object.keys(state.favourites.byRestaurantId).flatMap(
     id => selectRestaurant(state, id) ?? [],
   );
   return [
-    indexPhotos(favourites),
-    ...selectSavedRegions(state).map(region => selectRegionPhotos(state, region)),
+    createPhotoPlan(favourites.flatMap(getOfflinePhotos)),
+    ...selectSavedRegions(state).map(region => selectRegionPlan(state, region)),
   ];
 }
 
+/** Lists a photo once, also when several plans include it. */
 export function selectMissingPhotos(state: RootState): OfflinePhoto[] {
-  const missingPhotos: PhotosByFileName = new Map();
-  for (const photos of selectRequiredPhotoGroups(state)) {
-    photos.forEach((photo, fileName) => {
-      if (!state.photoFiles.byFileName[fileName]) missingPhotos.set(fileName, photo);
-    });
-  }
-  return [...missingPhotos.values()];
+  const photos = selectRequiredPlans(state)
+    .flatMap(plan => listShardStatuses(plan, selectFileShards(state)))
+    .flatMap(status => status.missingPhotos);
+  return [...new Map(photos.map(photo => [getPhotoFileName(photo), photo])).values()];
 }
 
 /** The cover in a favourite's snapshot counts as used, because it is shown once the restaurant is unlisted. */
 export function selectUnusedFileNames(state: RootState): string[] {
-  const coverFileNames = Object.values(state.favourites.byRestaurantId).flatMap(({ snapshot }) =>
-    snapshot.coverPhotoUrl ? [getPhotoFileName({ url: snapshot.coverPhotoUrl, size: 'card' })] : [],
+  const covers = Object.values(state.favourites.byRestaurantId).flatMap(({ snapshot }): OfflinePhoto[] =>
+    snapshot.coverPhotoUrl ? [{ url: snapshot.coverPhotoUrl, size: 'card' }] : [],
   );
-  const usedGroups = [...selectRequiredPhotoGroups(state), new Set(coverFileNames)];
-  return Object.keys(state.photoFiles.byFileName).filter(
-    fileName => !usedGroups.some(group => group.has(fileName)),
-  );
+  const plans = [...selectRequiredPlans(state), createPhotoPlan(covers)];
+  return Object.values(selectFileShards(state))
+    .flatMap(shard => Object.keys(shard))
+    .filter(fileName => !plans.some(plan => isFilePlanned(plan, fileName)));
 }
 
 /** False when favourites, saved regions or part of the catalog may be absent only because a read failed. */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useListOfflineSizesQuery } from '../../api/offlineGuide.api';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/controls/Button';
-import { FailureBanner } from '../../components/feedback/FailureBanner';
+import { LoadFailureBanner } from '../../components/feedback/LoadFailureBanner';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -22,7 +22,7 @@ export function RegionPhotosSection(): ReactElement {
   const formatSize = useFormatSize();
   const isOffline = useAppSelector(selectIsOffline);
   const savedRegions = useAppSelector(selectSavedRegions);
-  const { data, error, isFetching, refetch } = useListOfflineSizesQuery(undefined, {
+  const { data, error, refetch } = useListOfflineSizesQuery(undefined, {
     skip: isOffline,
     refetchOnMountOrArgChange: true,
   });
@@ -40,18 +40,7 @@ export function RegionPhotosSection(): ReactElement {
         <AppText color="textMuted">{t('offlineGuide.photosMessage')}</AppText>
       </View>
       <OfflineBanner message={t('offlineGuide.offline')} />
-      {!!error && !data && !isOffline && (
-        <>
-          <FailureBanner error={error} />
-          <Button
-            isCompact
-            variant="tinted"
-            label={t('common.retry')}
-            isBusy={isFetching}
-            onPress={() => void refetch()}
-          />
-        </>
-      )}
+      {!data && !isOffline && <LoadFailureBanner error={error} onRetry={refetch} />}
       <RowGroup>
         {REGIONS.map(region => (
           <RegionRow

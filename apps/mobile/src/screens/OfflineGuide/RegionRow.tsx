@@ -49,7 +49,7 @@ export function RegionRow({ region, sizeBytes }: RegionRowProps): ReactElement {
 
   function removeRegion(): void {
     const onConfirm = (): void => void dispatch(regionRemoved(region));
-    // A region that is only fetching a few new photos has as much to lose as a complete one.
+    // Not `isDownloading`, which is also true when a sync has added one photo to a complete region.
     if (storedCount < photoCount / 2) return onConfirm();
     requestConfirmation({
       title: t('offlineGuide.confirmRemoval.title', { region: regionName }),
