@@ -21,14 +21,10 @@ function buildDraftInput({ name, town, cuisine = '', contact = '' }: Suggestion)
   };
 }
 
-function sortOldestFirst<Item extends { createdAt: string }>(items: Item[]): Item[] {
-  return sortNewestFirst(items, item => item.createdAt).reverse();
-}
-
 export const EDITOR_QUEUE_ROUTES = {
   'GET /editor/suggestions': ({ state }) =>
     respondWithList(
-      sortOldestFirst(state.suggestions)
+      sortNewestFirst(state.suggestions, suggestion => suggestion.createdAt)
         .filter(suggestion => suggestion.status === 'new')
         .map(toSuggestion),
     ),
@@ -54,7 +50,7 @@ export const EDITOR_QUEUE_ROUTES = {
   },
 
   'GET /editor/reviews': ({ state }) => {
-    const items = sortOldestFirst(state.reviews)
+    const items = sortNewestFirst(state.reviews, review => review.createdAt)
       .filter(review => review.status === 'flagged')
       .map(review => ({
         ...toReview(review),

@@ -17,7 +17,7 @@ export const moderationRoutes: FastifyPluginAsyncTypebox = async app => {
     '/editor/reviews',
     {
       schema: {
-        summary: 'List the flagged reviews, oldest first',
+        summary: 'List the flagged reviews, newest first',
         response: { 200: FlaggedReviewListSchema },
       },
     },

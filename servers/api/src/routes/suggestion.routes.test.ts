@@ -154,6 +154,17 @@ describe('accepting a suggestion', () => {
   });
 });
 
+describe('the queue', () => {
+  it('lists the newest suggestion first', async () => {
+    const [olderId, newerId] = [await sendSuggestion(), await sendSuggestion()];
+
+    expect((await editor.get('/editor/suggestions')).json().items).toMatchObject([
+      { id: newerId },
+      { id: olderId },
+    ]);
+  });
+});
+
 describe('rejecting a suggestion', () => {
   it('takes it off the queue', async () => {
     const [rejectedId, waitingId] = [await sendSuggestion(), await sendSuggestion()];

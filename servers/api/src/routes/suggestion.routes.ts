@@ -54,7 +54,7 @@ export const editorSuggestionRoutes: FastifyPluginAsyncTypebox = async app => {
   app.get(
     '/editor/suggestions',
     {
-      schema: { summary: 'List the new suggestions, oldest first', response: { 200: SuggestionListSchema } },
+      schema: { summary: 'List the new suggestions, newest first', response: { 200: SuggestionListSchema } },
     },
     async () => {
       const items = await listNewSuggestions(app.pool);

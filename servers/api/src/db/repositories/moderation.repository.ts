@@ -32,14 +32,14 @@ export function setReviewStatus(db: Database, id: string, status: Review['status
   return executeWrite(db, 'UPDATE reviews SET status = $2, flag_reason = NULL WHERE id = $1', [id, status]);
 }
 
-/** Lists the reviews that wait for an editor, oldest first. */
+/** Lists the reviews that wait for an editor, newest first. */
 export function listFlaggedReviews(db: Database): Promise<FlaggedReview[]> {
   return queryRows(
     db,
     `SELECT ${REVIEW_FIELDS}, false AS "isOwn", restaurants.name AS "restaurantName",
        (SELECT count(*)::integer FROM review_flags WHERE review_id = reviews.id AND NOT is_dismissed) AS "flagCount"
      FROM reviews JOIN restaurants ON restaurants.id = restaurant_id
-     WHERE reviews.status = 'flagged' ORDER BY created_at, sequence_number`,
+     WHERE reviews.status = 'flagged' ORDER BY created_at DESC, sequence_number DESC`,
   );
 }
 

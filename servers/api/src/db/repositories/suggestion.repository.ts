@@ -60,11 +60,11 @@ export function listDeviceSuggestions(db: Database, deviceHash: string): Promise
   );
 }
 
-/** Oldest first. */
+/** Newest first. */
 export function listNewSuggestions(db: Database): Promise<Suggestion[]> {
   return queryRows(
     db,
-    `SELECT ${SUGGESTION_FIELDS} FROM suggestions WHERE status = 'new' ORDER BY created_at, sequence_number`,
+    `SELECT ${SUGGESTION_FIELDS} FROM suggestions WHERE status = 'new' ORDER BY created_at DESC, sequence_number DESC`,
   );
 }
 
