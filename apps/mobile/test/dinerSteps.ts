@@ -9,7 +9,7 @@ export type DinerAppOptions = Parameters<typeof renderApp>[0];
 export async function renderDinerApp(options: DinerAppOptions = {}) {
   const app = await renderApp(options);
 
-  async function press(role: 'button' | 'radio' | 'switch' | 'tab', name: string | RegExp) {
+  async function press(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
     await app.user.press(screen.getByRole(role, { name }));
     // A press can close one sheet and then open another.
     await app.advanceTime(SHEET_TRANSITION_MS);

@@ -2,10 +2,10 @@ import type { VoteCounts } from '@kerasma/shared';
 import { createFakeDeviceServices } from '../../test/fakeDeviceServices';
 import type { ApiClient } from '../api/apiClient';
 import { reviewsApi } from '../api/reviews.api';
-import { toggleVote } from '../components/reviews/toggleVote';
 import { catalogSynced } from './catalog/catalog.slice';
 import { createAppStore } from './store';
 import { selectOwnVote, selectVoteCounts } from './votes.selectors';
+import { toggleVote } from './votes.thunks';
 
 const RESTAURANT_ID = 'restaurant';
 const BEFORE_LIKE = { likeCount: 4, dislikeCount: 0 };

@@ -2,6 +2,7 @@ import type { Review } from '@kerasma/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { describeAge } from '../../i18n/describeAge';
 import { joinTextParts } from '../../i18n/formatters';
 import { selectIslandTime } from '../../store/deviceStatus.slice';
 import { useAppSelector } from '../../store/hooks';
@@ -11,7 +12,6 @@ import { AppText } from '../AppText';
 import { IconButton } from '../controls/IconButton';
 import { Badge } from '../feedback/Badge';
 import { Avatar } from './Avatar';
-import { describeAge } from './describeAge';
 import { ReviewStatusBanner } from './ReviewStatusBanner';
 import { Stars } from './Stars';
 

@@ -1,16 +1,17 @@
 import { Fragment, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { toApiFailure } from '../../api/ApiFailure';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { NEWEST_REVIEW_COUNT, restaurantViewed } from '../../store/viewedReviews.slice';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../controls/TextButton';
+import { LoadFailureBanner } from '../feedback/LoadFailureBanner';
 import { Divider } from '../layout/Divider';
 import { SectionHeader } from '../layout/SectionHeader';
 import { Icon } from '../Icon';
-import { LoadFailureBanner } from './LoadFailureBanner';
 import { useReviewMenu } from './ReviewMenu';
 import { ReviewRow } from './ReviewRow';
 import { ReviewsSkeleton } from './ReviewsSkeleton';
@@ -21,14 +22,18 @@ export function ReviewsPreview({ restaurantId }: { restaurantId: string }): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useAppStore();
-  const { content, error, refetch } = useRestaurantReviews(restaurantId);
+  const { content, reviewCount, error, refetch } = useRestaurantReviews(restaurantId);
   const { openMenu, menu } = useReviewMenu();
-  const reviewCount = content?.ratingSummary.reviewCount ?? 0;
 
   useEffect(() => {
     const favouriteIds = Object.keys(store.getState().favourites.byRestaurantId);
     store.dispatch(restaurantViewed({ restaurantId, favouriteIds }));
   }, [store, restaurantId]);
+
+  function describeStoredReviews(): string | undefined {
+    if (content) return t('reviews.offline');
+    return toApiFailure(error).kind === 'offline' ? t('reviews.notStored') : undefined;
+  }
 
   return (
     <View>
@@ -50,7 +55,7 @@ export function ReviewsPreview({ restaurantId }: { restaurantId: string }): Reac
       ))}
       {content?.reviews.length === 0 && <NoReviews areAllHidden={reviewCount > 0} />}
       <View style={styles.footer}>
-        <LoadFailureBanner error={error} message={content && t('reviews.offline')} onRetry={refetch} />
+        <LoadFailureBanner error={error} message={describeStoredReviews()} onRetry={refetch} />
         <WriteReviewButton restaurantId={restaurantId} variant="tinted" />
       </View>
       {menu}

@@ -1,10 +1,9 @@
+import { RATINGS } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Icon } from '../Icon';
-
-export const RATINGS = [1, 2, 3, 4, 5] as const;
 
 /** A fractional `rating` is drawn to the nearest star. */
 export function Stars({ rating }: { rating: number }): ReactElement {

@@ -5,11 +5,11 @@ import { useGetRestaurantFeedbackQuery } from '../../api/reviews.api';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOwnVote, selectVoteCounts } from '../../store/votes.selectors';
+import { toggleVote } from '../../store/votes.thunks';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { useShowToast } from '../feedback/Toast';
-import { toggleVote } from './toggleVote';
 
 export function VoteButtons({ restaurantId }: { restaurantId: string }): ReactElement {
   // The response reaches the buttons through the votes slice.

@@ -9,6 +9,8 @@ import { mergeOwnReview } from './mergeOwnReview';
 export interface RestaurantReviews {
   /** From the server, or else from the phone. Undefined until either has them. */
   content?: { reviews: Review[]; ratingSummary: RatingSummary };
+  /** Known before `content` when the summary arrives before the list. */
+  reviewCount: number;
   error: unknown;
   isFetching: boolean;
   hasNextPage: boolean;
@@ -41,6 +43,7 @@ export function useRestaurantReviews(restaurantId: string): RestaurantReviews {
 
   return {
     content,
+    reviewCount: ratingSummary?.reviewCount ?? 0,
     error: list.error ?? feedback.error,
     isFetching: list.isFetching || feedback.isFetching,
     hasNextPage: list.hasNextPage,

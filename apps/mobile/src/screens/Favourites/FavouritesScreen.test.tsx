@@ -72,6 +72,22 @@ describe('list', () => {
     expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
   });
 
+  it('renders no other row again for a vote', async () => {
+    const { user, waitUntilIdle } = await renderFavourites([mylos, avli]);
+    const votedRow = screen.getByRole('button', { name: /^O Mylos/ });
+    const otherRow = screen.getByRole('button', { name: /^Avli/ });
+    await user.press(votedRow);
+    await waitUntilIdle();
+    // Each render gives the rendered elements new props objects.
+    const previousProps = new Set(otherRow.findAll(() => true).map(element => element.props));
+
+    await user.press(screen.getByRole('checkbox', { name: /^Like/ }));
+    await waitUntilIdle();
+
+    expect(votedRow).toHaveTextContent(/100%/);
+    expect(otherRow.findAll(element => !previousProps.has(element.props)).length).toBe(0);
+  });
+
   it('acceptance check 9: opens a favourite and its detail offline after a restart', async () => {
     const app = await renderFavourites([mylos]);
     await app.goOffline();

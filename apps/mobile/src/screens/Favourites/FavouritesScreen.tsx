@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { ListDivider } from '../../components/layout/Divider';
+import { List } from '../../components/layout/List';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { Screen } from '../../components/layout/Screen';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -50,15 +51,13 @@ function FavouriteList({ favourites }: { favourites: Favourite[] }): ReactElemen
   useScrollToTop(listRef);
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={favourites}
       keyExtractor={favourite => favourite.restaurantId}
       renderItem={renderFavourite}
       ItemSeparatorComponent={ListDivider}
       ListHeaderComponent={<OfflineBanner message={t('favourites.offline')} style={styles.banner} />}
-      // By default a new or restored first row would be inserted above the visible part of the list.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInset }}
       {...refreshProps}
     />

@@ -1,7 +1,7 @@
 import { formatPhone, getLocalizedText, REGION_LABELS, type CatalogRestaurant } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -13,19 +13,14 @@ import { useExternalLinks } from '../../hooks/useExternalLinks';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRestaurant } from '../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../store/hooks';
-import { SCREEN_MARGIN, SPACING } from '../../theme';
-import { getFittingFontSize, LINE_HEIGHT_EM } from './getFittingFontSize';
+import { SPACING } from '../../theme';
+import { GreekText, type TextLimits } from './GreekText';
 
 /** The driver reads this, so it is Greek in every language of the app. */
 const GREEK_REQUEST = 'Παρακαλώ, πηγαίνετέ με σε αυτό το εστιατόριο:';
 
-interface TextLimits {
-  /** Of the screen's height. */
-  screenFraction: number;
-  maxFontSize: number;
-}
-
 const TEXT_LIMITS = {
+  request: { screenFraction: 0.12, maxFontSize: 22 },
   name: { screenFraction: 0.22, maxFontSize: 60 },
   address: { screenFraction: 0.18, maxFontSize: 40 },
   locality: { screenFraction: 0.08, maxFontSize: 26 },
@@ -41,7 +36,11 @@ export function GreekAddressScreen({ route: { params } }: ScreenProps<'GreekAddr
       {restaurant ? (
         <GreekAddress restaurant={restaurant} />
       ) : (
-        <EmptyState icon="doorClosed" title={t('detail.unlisted.title')} />
+        <EmptyState
+          icon="doorClosed"
+          title={t('detail.unlisted.title')}
+          message={t('detail.unlisted.message')}
+        />
       )}
     </Screen>
   );
@@ -50,7 +49,6 @@ export function GreekAddressScreen({ route: { params } }: ScreenProps<'GreekAddr
 function GreekAddress({ restaurant }: { restaurant: CatalogRestaurant }): ReactElement {
   const { t } = useTranslation();
   const { openUrl } = useExternalLinks();
-  const screenSize = useWindowDimensions();
   const { phone } = restaurant;
   const name = getLocalizedText('el', restaurant.name, restaurant.nameGreek);
   const address = getLocalizedText('el', restaurant.address, restaurant.addressGreek);
@@ -59,54 +57,15 @@ function GreekAddress({ restaurant }: { restaurant: CatalogRestaurant }): ReactE
     .filter(part => part && !address.includes(part))
     .join(', ');
 
-  function getTextStyle(text: string, { screenFraction, maxFontSize }: TextLimits): TextStyle {
-    const width = screenSize.width - 2 * SCREEN_MARGIN;
-    const fontSize = getFittingFontSize(text, {
-      width,
-      height: screenSize.height * screenFraction,
-      maxFontSize,
-    });
-    return { fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_EM) };
-  }
-
-  // The Greek text is already as large as the screen allows, so it ignores the system's text size.
   return (
     <ScreenScrollView>
       <View style={styles.greek}>
-        <AppText variant="heading" color="accent" allowFontScaling={false} accessibilityLanguage="el">
-          {GREEK_REQUEST}
-        </AppText>
-        <AppText
-          role="heading"
-          variant="serifTitle"
-          allowFontScaling={false}
-          accessibilityLanguage="el"
-          style={getTextStyle(name, TEXT_LIMITS.name)}
-        >
-          {name}
-        </AppText>
+        <GreekText variant="heading" color="accent" text={GREEK_REQUEST} limits={TEXT_LIMITS.request} />
+        <GreekText role="heading" variant="serifTitle" text={name} limits={TEXT_LIMITS.name} />
         <Divider />
         <View style={styles.address}>
-          {!!address && (
-            <AppText
-              variant="pageTitle"
-              allowFontScaling={false}
-              accessibilityLanguage="el"
-              style={getTextStyle(address, TEXT_LIMITS.address)}
-            >
-              {address}
-            </AppText>
-          )}
-          {!!locality && (
-            <AppText
-              variant="bodyLarge"
-              allowFontScaling={false}
-              accessibilityLanguage="el"
-              style={getTextStyle(locality, TEXT_LIMITS.locality)}
-            >
-              {locality}
-            </AppText>
-          )}
+          {!!address && <GreekText variant="pageTitle" text={address} limits={TEXT_LIMITS.address} />}
+          {!!locality && <GreekText variant="bodyLarge" text={locality} limits={TEXT_LIMITS.locality} />}
         </View>
       </View>
       {!!phone && (

@@ -1,5 +1,5 @@
 import { buildRestaurant, buildReview, buildSuggestion } from '@kerasma/shared/test';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { renderDinerApp, type DinerAppOptions } from '../../../test/dinerSteps';
 import { COLORS } from '../../theme';
 
@@ -15,6 +15,16 @@ describe('settings', () => {
     await openMore({ suggestions: [buildSuggestion(), buildSuggestion()] });
 
     expect(screen.getByRole('button', { name: /My suggestions/ })).toHaveTextContent(/2$/);
+  });
+
+  it('counts only the drafts while a suggestion is unsent', async () => {
+    const { pressButtons, user } = await openMore({ suggestions: [buildSuggestion()] });
+    await pressButtons('Suggest a place');
+
+    await user.paste(screen.getByLabelText('Name of the place'), 'Almyro Dentro');
+    await pressButtons('Back');
+
+    expect(screen.getByRole('button', { name: /My suggestions/ })).toHaveTextContent(/1 draft$/);
   });
 
   it('switches the language', async () => {
@@ -36,9 +46,9 @@ describe('settings', () => {
   });
 
   it('leaves the accelerometer off after shake is turned off', async () => {
-    const { press, device, restartApp } = await openMore({ restaurants: [buildRestaurant()] });
+    const { device, restartApp } = await openMore({ restaurants: [buildRestaurant()] });
 
-    await press('switch', 'Shake to suggest');
+    await fireEventAsync(screen.getByRole('switch', { name: 'Shake to suggest' }), 'valueChange', false);
     await restartApp();
 
     expect(device.accelerometer.isSubscribed).toBe(false);

@@ -9,9 +9,10 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectHiddenAuthors } from '../../store/reviews.slice';
-import { selectOwnSuggestions } from '../../store/suggestionDrafts.slice';
+import { selectOwnSuggestions, selectSuggestionDraftCount } from '../../store/suggestionDrafts.slice';
 import { EditorAccountRows } from '../EditorSignIn/EditorAccountRows';
 import { OfflineGuideRow } from '../OfflineGuide/OfflineGuideRow';
+import { ReviewDraftRows } from './ReviewDraftRows';
 import { AppearanceRow, LanguageRow, ShakeRow } from './SettingRows';
 
 function formatCount(count: number): string | undefined {
@@ -22,13 +23,16 @@ export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const suggestionCount = useAppSelector(selectOwnSuggestions).length;
+  const draftCount = useAppSelector(selectSuggestionDraftCount);
   const hiddenAuthorCount = useAppSelector(selectHiddenAuthors).length;
+  // The response reaches the counts through the drafts slice.
   useListOwnSuggestionsQuery();
 
   return (
     <Screen>
       <PageTitle title={t('more.title')} />
       <ScreenScrollView>
+        <ReviewDraftRows />
         <RowGroup title={t('more.groups.help')}>
           <ListRow
             icon="add"
@@ -38,7 +42,11 @@ export function MoreScreen(): ReactElement {
           <ListRow
             icon="listCheck"
             label={t('suggestions.list.title')}
-            value={formatCount(suggestionCount)}
+            value={
+              draftCount > 0
+                ? t('suggestions.list.draftCount', { count: draftCount })
+                : formatCount(suggestionCount)
+            }
             onPress={() => navigation.navigate('MySuggestions')}
           />
         </RowGroup>

@@ -1,13 +1,14 @@
 import { LANGUAGES } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Switch } from 'react-native';
 import { ListRow } from '../../components/controls/ListRow';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settings.slice';
-import { SwitchRow } from './SwitchRow';
+import { SPACING, useTheme } from '../../theme';
 
 const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
 const APPEARANCE_OPTIONS = [
@@ -73,14 +74,23 @@ export function AppearanceRow(): ReactElement {
 export function ShakeRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { colors } = useTheme();
   const isEnabled = useAppSelector(state => state.settings.isShakeEnabled);
 
   return (
-    <SwitchRow
+    <ListRow
       icon="phone"
       label={t('more.shake')}
-      isOn={isEnabled}
-      onChange={isShakeEnabled => dispatch(settingsChanged({ isShakeEnabled }))}
+      accessory={
+        <Switch
+          aria-label={t('more.shake')}
+          value={isEnabled}
+          trackColor={{ false: colors.inactive, true: colors.accentFill }}
+          thumbColor={colors.white}
+          hitSlop={SPACING.sm}
+          onValueChange={isShakeEnabled => void dispatch(settingsChanged({ isShakeEnabled }))}
+        />
+      }
     />
   );
 }

@@ -9,6 +9,9 @@ import { PhotoCounter } from './PhotoCounter';
 import { PhotoViewer } from './PhotoViewer';
 import { PAGE_OVERLAP, useHeroLayout } from './useHeroLayout';
 
+/** Keeps the start of a swipe from dimming the photo as a press would. */
+const PRESS_DELAY_MS = 150;
+
 export const PhotoCarousel = memo(function PhotoCarousel({
   photoUrls,
 }: {
@@ -36,6 +39,7 @@ export const PhotoCarousel = memo(function PhotoCarousel({
           <Touchable
             key={index}
             aria-label={t('detail.photo', { position: index + 1, total })}
+            unstable_pressDelay={PRESS_DELAY_MS}
             onPress={() => setViewerIndex(index)}
             style={{ width, height }}
           >

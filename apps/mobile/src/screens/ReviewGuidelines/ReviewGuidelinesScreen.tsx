@@ -37,7 +37,7 @@ export function ReviewGuidelinesScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('reviews.guidelines.title')} />
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView>
         <Introduction headline={t('reviews.guidelines.headline')} text={t('reviews.guidelines.intro')} />
         <RowGroup>{RULES.map(renderFact)}</RowGroup>
         <RowGroup title={t('reviews.guidelines.enforcement')}>{MEASURES.map(renderFact)}</RowGroup>

@@ -1,10 +1,10 @@
-import type { RatingSummary } from '@kerasma/shared';
+import { RATINGS, type RatingSummary } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/layout/Card';
-import { RATINGS, Stars } from '../../components/reviews/Stars';
+import { Stars } from '../../components/reviews/Stars';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../theme';
 

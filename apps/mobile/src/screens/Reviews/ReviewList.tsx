@@ -1,12 +1,13 @@
 import type { RatingSummary, Review } from '@kerasma/shared';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/controls/Button';
+import { LoadFailureBanner } from '../../components/feedback/LoadFailureBanner';
 import { Divider } from '../../components/layout/Divider';
-import { LoadFailureBanner } from '../../components/reviews/LoadFailureBanner';
+import { List } from '../../components/layout/List';
 import { useReviewMenu } from '../../components/reviews/ReviewMenu';
 import { ReviewRow } from '../../components/reviews/ReviewRow';
 import { ReviewsSkeleton } from '../../components/reviews/ReviewsSkeleton';
@@ -14,9 +15,6 @@ import type { RestaurantReviews } from '../../components/reviews/useRestaurantRe
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
 import { RatingSummaryCard } from './RatingSummaryCard';
-
-// FlashList would otherwise keep a newly posted review above the top edge.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ReviewListProps {
   reviews: Review[];
@@ -39,7 +37,7 @@ export function ReviewList({ reviews, ratingSummary, query }: ReviewListProps): 
 
   return (
     <>
-      <FlashList
+      <List
         data={reviews}
         keyExtractor={getReviewKey}
         renderItem={renderRow}
@@ -60,7 +58,6 @@ export function ReviewList({ reviews, ratingSummary, query }: ReviewListProps): 
         ListFooterComponent={<NextPageFooter query={query} />}
         onEndReached={query.hasNextPage && !query.error ? query.fetchNextPage : undefined}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         {...refreshProps}
       />

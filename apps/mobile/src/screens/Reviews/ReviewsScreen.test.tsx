@@ -47,6 +47,15 @@ describe('the preview', () => {
     expect(screen.getByText('Showing the reviews saved on this phone')).toBeOnTheScreen();
   });
 
+  it('says offline that the reviews of a restaurant never viewed are not stored', async () => {
+    const { goOffline, openUrl } = await openRestaurant([{}], { initialUrl: undefined });
+    await goOffline();
+
+    await openUrl(initialUrl);
+
+    expect(screen.getByText(/These reviews aren’t saved on this phone/)).toBeOnTheScreen();
+  });
+
   it('loads on retry after a server error', async () => {
     const { server, openUrl, pressButtons } = await openRestaurant([{}], { initialUrl: undefined });
     server.setFaultOnce(LIST_ROUTE, { failure: 'internalError' });

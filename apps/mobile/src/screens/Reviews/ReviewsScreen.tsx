@@ -31,9 +31,9 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactElement {
 function ReviewsBody({ restaurantId }: { restaurantId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useRestaurantReviews(restaurantId);
-  const { content, error } = query;
+  const { content, reviewCount, error } = query;
 
-  if (content?.reviews.length === 0 && content.ratingSummary.reviewCount === 0) {
+  if (content?.reviews.length === 0 && reviewCount === 0) {
     return <EmptyState icon="review" title={t('reviews.emptyTitle')} message={t('reviews.emptyMessage')} />;
   }
   if (content) return <ReviewList {...content} query={query} />;

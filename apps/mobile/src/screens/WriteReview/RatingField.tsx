@@ -1,4 +1,4 @@
-import type { ReviewInput } from '@kerasma/shared';
+import { RATINGS, type ReviewInput } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/Icon';
-import { RATINGS } from '../../components/reviews/Stars';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 
 const RATING_NAMES = ['poor', 'fair', 'good', 'veryGood', 'excellent'] as const;

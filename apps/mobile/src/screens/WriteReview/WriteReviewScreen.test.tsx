@@ -4,7 +4,7 @@ import { renderDinerApp, type DinerAppOptions } from '../../../test/dinerSteps';
 
 const POST_ROUTE = 'POST /restaurants/:id/reviews';
 const TEXT = 'Lovely octopus here.';
-const restaurant = buildRestaurant();
+const restaurant = buildRestaurant({ name: 'O Mylos' });
 const otherRestaurant = buildRestaurant();
 const initialUrl = `kerasma://r/${restaurant.id}`;
 
@@ -78,6 +78,32 @@ it('keeps a draft through an offline send and a restart', async () => {
   expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
 });
 
+it('keeps a draft through a launch that cannot read storage', async () => {
+  const { writeReview, pressButtons, device, restartApp } = await openRestaurant();
+  await writeReview(TEXT);
+  device.keyValueStorage.failsReads = true;
+  await restartApp({ initialUrl });
+
+  device.keyValueStorage.failsReads = false;
+  await restartApp({ initialUrl });
+  await pressButtons('Finish your review');
+
+  expect(screen.getByLabelText('Your review')).toHaveDisplayValue(TEXT);
+});
+
+it('lists a draft in More after a captive portal answered its request', async () => {
+  const { writeReview, pressButtons, press, server, restartApp } = await openRestaurant();
+  server.setFault(POST_ROUTE, { failure: 'captivePortal' });
+  await writeReview(TEXT);
+  await pressButtons('Post review');
+
+  await restartApp();
+  await press('tab', 'More');
+  await pressButtons('O Mylos');
+
+  expect(screen.getByLabelText('Your review')).toHaveDisplayValue(TEXT);
+});
+
 it('discards a draft after a confirmation', async () => {
   const { writeReview, pressButtons } = await openRestaurant();
   await writeReview(TEXT);
@@ -122,6 +148,24 @@ it('edits the stored review after a lost response', async () => {
 
   expect(server.state.reviews).toMatchObject([{ text: TEXT }]);
   expect(screen.getByText('Your review is updated')).toBeOnTheScreen();
+});
+
+it('offers to replace an earlier review that the phone did not know of', async () => {
+  const reviews = [buildReview({ restaurantId: restaurant.id, isOwn: true })];
+  const { writeReview, pressButtons, server, openUrl } = await openRestaurant({
+    reviews,
+    initialUrl: undefined,
+  });
+  server.setFault('*', { failure: 'network' });
+  await openUrl(initialUrl);
+  await writeReview(TEXT);
+  server.clearFaults();
+
+  await pressButtons('Post review');
+  expect(screen.getByText('You’ve already reviewed this restaurant')).toBeOnTheScreen();
+  await pressButtons('Save changes');
+
+  expect(server.state.reviews).toMatchObject([{ text: TEXT }]);
 });
 
 it('edits the own review', async () => {

@@ -3,7 +3,12 @@ import type { more as english } from '../en/more';
 
 export const more: Translation<typeof english> = {
   title: 'Άλλα',
-  groups: { help: 'Βοηθήστε τον οδηγό', settings: 'Ρυθμίσεις', about: 'Πληροφορίες' },
+  groups: {
+    reviewDrafts: 'Κριτικές που δεν δημοσιεύσατε',
+    help: 'Βοηθήστε τον οδηγό',
+    settings: 'Ρυθμίσεις',
+    about: 'Πληροφορίες',
+  },
   language: { title: 'Γλώσσα', system: 'Όπως στο κινητό', en: 'English', el: 'Ελληνικά' },
   appearance: { title: 'Εμφάνιση', system: 'Αυτόματη', light: 'Φωτεινή', dark: 'Σκούρα' },
   shake: 'Πρόταση με κούνημα',

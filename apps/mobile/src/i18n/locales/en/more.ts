@@ -1,6 +1,11 @@
 export const more = {
   title: 'More',
-  groups: { help: 'Help the guide', settings: 'Settings', about: 'About' },
+  groups: {
+    reviewDrafts: 'Reviews you haven’t posted',
+    help: 'Help the guide',
+    settings: 'Settings',
+    about: 'About',
+  },
   language: { title: 'Language', system: 'Same as the phone', en: 'English', el: 'Ελληνικά' },
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   shake: 'Shake to suggest',

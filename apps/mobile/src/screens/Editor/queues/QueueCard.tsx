@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/feedback/Badge';
 import type { Tone } from '../../../components/feedback/tones';
 import { Card } from '../../../components/layout/Card';
-import { describeAge } from '../../../components/reviews/describeAge';
+import { describeAge } from '../../../i18n/describeAge';
 import { selectIslandTime } from '../../../store/deviceStatus.slice';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../theme';

@@ -1,4 +1,4 @@
-import { createI18n } from '../../i18n/createI18n';
+import { createI18n } from './createI18n';
 import { describeAge } from './describeAge';
 
 it.each([

@@ -1,9 +1,9 @@
 import type { VoteValue } from '@kerasma/shared';
-import { api } from '../../api/api';
-import { reviewsApi } from '../../api/reviews.api';
-import type { AppThunk } from '../../store/store';
-import { selectOwnVote, selectPendingVote, selectVoteCounts } from '../../store/votes.selectors';
-import { voteRequested, voteSettled } from '../../store/votes.slice';
+import { api } from '../api/api';
+import { reviewsApi } from '../api/reviews.api';
+import type { AppThunk } from './store';
+import { selectOwnVote, selectPendingVote, selectVoteCounts } from './votes.selectors';
+import { voteRequested, voteSettled } from './votes.slice';
 
 /**
  * Shows the vote at once and sends it. While a request is in flight, a further call only replaces the queued
