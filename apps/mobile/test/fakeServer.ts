@@ -32,13 +32,15 @@ export function createFakeServer(fixtures: FakeServerFixtures = {}) {
   const adapter: AxiosAdapter = async config => {
     const request = parseRequest(config);
     requests.push(request);
-    const { delayMs = 0, failure, fieldErrors } = faults.takeFault(request.route);
+    const { delayMs = 0, processingDelayMs, failure, fieldErrors } = faults.takeFault(request.route);
 
     reportUploadProgress(config, 0.5);
     await waitForDelay(delayMs, config.signal);
     if (config.signal?.aborted) throw new CanceledError();
     if (!isReachable || failure === 'network') throw createNetworkError(config);
     reportUploadProgress(config, 1);
+    if (processingDelayMs) await waitForDelay(processingDelayMs, config.signal);
+    if (config.signal?.aborted) throw new CanceledError();
 
     if (failure === 'captivePortal')
       return settleResponse(config, { status: 200, body: CAPTIVE_PORTAL_PAGE });

@@ -3,6 +3,8 @@ import type { ApiErrorCode, FieldErrors } from '@kerasma/shared';
 export interface Fault {
   /** The wait before the request takes effect. `Infinity` hangs until the client aborts. */
   delayMs?: number;
+  /** The wait between the end of the upload and the response. */
+  processingDelayMs?: number;
   /**
    * An API error code responds with that error and its status. `network` never reaches the server,
    * `lostResponse` applies the request and then fails like `network`, and `captivePortal` responds with

@@ -1,8 +1,9 @@
 import type { ImportReport, ImportRow } from '@kerasma/shared';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListDivider } from '../../components/layout/Divider';
+import { List } from '../../components/layout/List';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
 import { filterRows, type RowFilter } from './importReport';
 import { ReportFilters } from './ReportFilters';
@@ -22,13 +23,12 @@ export const ReportList = memo(function ReportList({
   const rows = useMemo(() => filterRows(report.rows, filter), [report, filter]);
 
   return (
-    <FlashList
+    <List
       testID="import-report"
       data={rows}
       keyExtractor={row => String(row.rowNumber)}
       renderItem={renderRow}
       ItemSeparatorComponent={ListDivider}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.header}>
           <ReportSummary fileName={fileName} report={report} />

@@ -108,6 +108,19 @@ describe('import', () => {
     });
   });
 
+  it.each([
+    [59_000, 'Nothing is saved yet'],
+    [61_000, 'The connection is too slow'],
+  ])('after %i ms of processing on the server, shows "%s"', async (processingDelayMs, expectedText) => {
+    const app = await renderSpreadsheet();
+    app.server.setFault(IMPORT_ROUTE, { processingDelayMs });
+
+    await pressButton(app, 'Choose a file');
+    await app.advanceTime(processingDelayMs);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('refuses a file over 10 MB without uploading it', async () => {
     const app = await renderSpreadsheet();
     app.device.pickers.nextFiles = [buildPickedFile('guide.xlsx', MAX_IMPORT_BYTES + 1)];
