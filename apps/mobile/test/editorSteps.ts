@@ -1,12 +1,12 @@
-import type { Credentials, EditorRestaurant, Restaurant } from '@kerasma/shared';
+import type { Credentials, EditorRestaurant } from '@kerasma/shared';
 import { buildRestaurant } from '@kerasma/shared/test';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-export function buildDraft(overrides: Partial<Restaurant> = {}): EditorRestaurant {
-  return { ...buildRestaurant(overrides), status: 'draft', rowVersion: 1 };
+export function buildDraft(overrides: Partial<EditorRestaurant> = {}): EditorRestaurant {
+  return { ...buildRestaurant(), status: 'draft', rowVersion: 1, ...overrides };
 }
 
 /** Presses a tab of the tab bar or a segment, then waits for its requests. */

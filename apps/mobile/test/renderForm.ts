@@ -1,13 +1,8 @@
 import type { EditorRestaurant } from '@kerasma/shared';
-import { buildRestaurant } from '@kerasma/shared/test';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 
 const SHEET_TRANSITION_MS = 600;
-
-export function buildDraft(overrides: Partial<EditorRestaurant> = {}): EditorRestaurant {
-  return { ...buildRestaurant(), status: 'draft', rowVersion: 1, ...overrides };
-}
 
 export function getInput(label: string) {
   return screen.getByLabelText(label);

@@ -3,6 +3,9 @@ import { api } from './api';
 
 const PAGE_SIZE = 100;
 
+/** Tags a list whose refetch drops no page, and therefore keeps the scroll position. */
+export const SINGLE_PAGE_LIST_TAG = { type: 'EditorRestaurants', id: 'singlePage' } as const;
+
 export interface EditorRestaurantFilter {
   status: RestaurantStatus | undefined;
   query: string;
@@ -13,6 +16,7 @@ export const { useListEditorRestaurantsInfiniteQuery } = api.injectEndpoints({
     listEditorRestaurants: build.infiniteQuery<EditorRestaurantPage, EditorRestaurantFilter, number>({
       infiniteQueryOptions: {
         initialPageParam: 0,
+        refetchCachedPages: false,
         getNextPageParam: (lastPage, _pages, lastOffset) =>
           lastOffset + PAGE_SIZE < lastPage.total ? lastOffset + PAGE_SIZE : undefined,
       },
@@ -20,7 +24,7 @@ export const { useListEditorRestaurantsInfiniteQuery } = api.injectEndpoints({
         url: '/editor/restaurants',
         params: { ...queryArg, limit: PAGE_SIZE, offset: pageParam },
       }),
-      providesTags: ['EditorRestaurants'],
+      providesTags: list => [list && list.pages.length > 1 ? 'EditorRestaurants' : SINGLE_PAGE_LIST_TAG],
     }),
   }),
 });

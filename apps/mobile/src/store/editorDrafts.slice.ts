@@ -1,10 +1,7 @@
 import type { RestaurantStatus } from '@kerasma/shared';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { dequal } from 'dequal';
 import { EMPTY_FORM_VALUES, type RestaurantFormValues } from './editorDrafts/formValues';
-
-/** Selects the draft of a restaurant that the server does not have yet. Any other key is a restaurant's id. */
-export const NEW_DRAFT_KEY = 'new';
 
 export interface SavedVersion {
   status: RestaurantStatus;
@@ -20,6 +17,8 @@ export interface EditorDraft {
   savedVersion?: SavedVersion;
   /** What the last unanswered save sent. The server may or may not have stored it. */
   unconfirmedValues?: RestaurantFormValues;
+  /** The text of the accepted suggestion, which the queue no longer lists. */
+  dinerNote?: string;
 }
 
 interface EditorDraftsState {
@@ -30,11 +29,6 @@ const initialState: EditorDraftsState = { byRestaurantId: {} };
 
 function hasUnsavedChanges({ values, savedVersion }: EditorDraft): boolean {
   return !dequal(values, savedVersion?.values ?? EMPTY_FORM_VALUES);
-}
-
-function findDraft({ byRestaurantId }: EditorDraftsState, draftKey: string): EditorDraft | undefined {
-  if (draftKey !== NEW_DRAFT_KEY) return byRestaurantId[draftKey];
-  return Object.values(byRestaurantId).find(draft => !draft.savedVersion);
 }
 
 export const editorDraftsSlice = createSlice({
@@ -60,14 +54,19 @@ export const editorDraftsSlice = createSlice({
     },
   },
   selectors: {
-    selectEditorDraft: findDraft,
-    /** True when the restaurant has changes that the server lacks. */
-    selectHasEditorDraft(state, draftKey: string): boolean {
-      const draft = findDraft(state, draftKey);
+    selectEditorDraft: (state, restaurantId: string): EditorDraft | undefined =>
+      state.byRestaurantId[restaurantId],
+    selectHasUnsavedChanges(state, restaurantId: string): boolean {
+      const draft = state.byRestaurantId[restaurantId];
       return !!draft && hasUnsavedChanges(draft);
     },
+    selectUnsavedDrafts: createSelector(
+      (state: EditorDraftsState) => state.byRestaurantId,
+      drafts => Object.values(drafts).filter(hasUnsavedChanges),
+    ),
   },
 });
 
 export const { editorDraftOpened, editorDraftUpdated, editorDraftRemoved } = editorDraftsSlice.actions;
-export const { selectEditorDraft, selectHasEditorDraft } = editorDraftsSlice.selectors;
+export const { selectEditorDraft, selectHasUnsavedChanges, selectUnsavedDrafts } =
+  editorDraftsSlice.selectors;

@@ -1,7 +1,10 @@
 import { api } from '../api/api';
+import { SINGLE_PAGE_LIST_TAG } from '../api/editorRestaurants.api';
 import { appStateChanged, storageFailed } from './deviceStatus.slice';
 import { EDITOR_TOKEN_KEY, editorSignedIn } from './session.slice';
 import type { StartAppListening } from './store';
+
+const MODERATION_TAGS = ['EditorSuggestions', 'FlaggedReviews', 'BlockedAuthors'] as const;
 
 export function addEditorSessionListeners(startListening: StartAppListening): void {
   // Mirrors the editor's token to the keychain.
@@ -17,18 +20,19 @@ export function addEditorSessionListeners(startListening: StartAppListening): vo
     },
   });
 
-  // A sign-in repeats the queries that got 401. A return to the foreground fetches what others changed meanwhile.
+  // Repeats the queries that got 401.
   startListening({
-    predicate: action => editorSignedIn.match(action) || (appStateChanged.match(action) && action.payload),
+    actionCreator: editorSignedIn,
     effect(_action, { dispatch }) {
-      dispatch(
-        api.util.invalidateTags([
-          'EditorRestaurants',
-          'EditorSuggestions',
-          'FlaggedReviews',
-          'BlockedAuthors',
-        ]),
-      );
+      dispatch(api.util.invalidateTags(['EditorRestaurants', ...MODERATION_TAGS]));
+    },
+  });
+
+  // Fetches what others changed while the app was in the background.
+  startListening({
+    actionCreator: appStateChanged,
+    effect({ payload: isInForeground }, { dispatch }) {
+      if (isInForeground) dispatch(api.util.invalidateTags([SINGLE_PAGE_LIST_TAG, ...MODERATION_TAGS]));
     },
   });
 }

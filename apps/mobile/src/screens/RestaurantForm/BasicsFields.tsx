@@ -13,7 +13,7 @@ export function BasicsFields(): ReactElement {
 
   return (
     <>
-      <RestaurantTextField name="name" autoCapitalize="words" autoCorrect={false} />
+      <RestaurantTextField name="name" nextName="nameGreek" autoCapitalize="words" autoCorrect={false} />
       <RestaurantTextField name="nameGreek" autoCapitalize="words" autoCorrect={false} />
       <CuisinesField />
       <PriceLevelField />
@@ -23,9 +23,9 @@ export function BasicsFields(): ReactElement {
       <View style={styles.sectionHeader}>
         <SectionHeader title={t('restaurantForm.basics.contacts')} />
       </View>
-      <RestaurantTextField name="phone" inputMode="tel" />
-      <RestaurantTextField name="website" inputMode="url" {...VERBATIM_INPUT} />
-      <RestaurantTextField name="facebook" inputMode="url" {...VERBATIM_INPUT} />
+      <RestaurantTextField name="phone" nextName="website" inputMode="tel" />
+      <RestaurantTextField name="website" nextName="facebook" inputMode="url" {...VERBATIM_INPUT} />
+      <RestaurantTextField name="facebook" nextName="email" inputMode="url" {...VERBATIM_INPUT} />
       <RestaurantTextField name="email" inputMode="email" {...VERBATIM_INPUT} />
     </>
   );

@@ -64,26 +64,3 @@ export function FormActions({ editor, hasChanges, onPublish }: FormActionsProps)
     </BottomBar>
   );
 }
-
-export function DeleteDraftButton({ editor }: { editor: RestaurantEditor }): ReactElement {
-  const { t } = useTranslation();
-  const requestConfirmation = useRequestConfirmation();
-
-  return (
-    <Button
-      icon="trash"
-      variant="dangerTinted"
-      label={t('restaurantForm.confirmDelete.action')}
-      isBusy={editor.runningAction === 'delete'}
-      disabled={!!editor.runningAction && editor.runningAction !== 'delete'}
-      onPress={() =>
-        requestConfirmation({
-          title: t('restaurantForm.confirmDelete.title'),
-          message: t('restaurantForm.confirmDelete.message'),
-          confirmLabel: t('common.delete'),
-          onConfirm: editor.deleteDraft,
-        })
-      }
-    />
-  );
-}

@@ -13,9 +13,14 @@ export function LocationFields(): ReactElement {
     <>
       <RegionField />
       <CoordinatesField />
-      <RestaurantTextField name="area" hint={t('restaurantForm.location.areaHint')} {...PLACE_NAME_INPUT} />
-      <RestaurantTextField name="areaGreek" {...PLACE_NAME_INPUT} />
-      <RestaurantTextField name="address" {...PLACE_NAME_INPUT} />
+      <RestaurantTextField
+        name="area"
+        nextName="areaGreek"
+        hint={t('restaurantForm.location.areaHint')}
+        {...PLACE_NAME_INPUT}
+      />
+      <RestaurantTextField name="areaGreek" nextName="address" {...PLACE_NAME_INPUT} />
+      <RestaurantTextField name="address" nextName="addressGreek" {...PLACE_NAME_INPUT} />
       <RestaurantTextField
         name="addressGreek"
         hint={t('restaurantForm.location.addressGreekHint')}

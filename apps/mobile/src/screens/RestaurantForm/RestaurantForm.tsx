@@ -8,16 +8,17 @@ import { useShowToast } from '../../components/feedback/Toast';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useAppNavigation } from '../../navigation/routes';
-import { selectHasEditorDraft } from '../../store/editorDrafts.slice';
+import { selectHasUnsavedChanges } from '../../store/editorDrafts.slice';
 import type { EditConflict, OpenedDraft } from '../../store/editorDrafts/draftThunks';
 import type { FormFieldName } from '../../store/editorDrafts/formValues';
 import { useAppSelector } from '../../store/hooks';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { BasicsFields } from './BasicsFields';
 import { ConflictSheet } from './conflict/ConflictSheet';
+import { DeleteDraftButton } from './DeleteDraftButton';
 import { ScrollRequestContext, type ScrollRequest } from './fields/ScrollRequestContext';
 import { TabScrollView } from './fields/TabScrollView';
-import { DeleteDraftButton, FormActions } from './FormActions';
+import { FormActions } from './FormActions';
 import { FormNotices } from './FormNotices';
 import { TAB_BY_FIELD, type FormTab } from './formTabs';
 import { FormTabStrip } from './FormTabStrip';
@@ -31,18 +32,12 @@ import { PhotoField } from './photos/PhotoField';
 import { usePhotoUploads } from './photos/usePhotoUploads';
 import { useRestaurantEditor } from './useRestaurantEditor';
 
-export function RestaurantForm({
-  openedDraft,
-  note,
-}: {
-  openedDraft: OpenedDraft;
-  note?: string;
-}): ReactElement {
-  const { restaurantId } = openedDraft.draft;
+export function RestaurantForm({ openedDraft }: { openedDraft: OpenedDraft }): ReactElement {
+  const { restaurantId, dinerNote } = openedDraft.draft;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const hasChanges = useAppSelector(state => selectHasEditorDraft(state, restaurantId));
+  const hasChanges = useAppSelector(state => selectHasUnsavedChanges(state, restaurantId));
   const [tab, setTab] = useState<FormTab>('basics');
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
   const [conflict, setConflict] = useState<EditConflict>();
@@ -94,7 +89,7 @@ export function RestaurantForm({
 
   const notices = (
     <FormNotices
-      note={note}
+      note={dinerNote}
       isRestored={isRestored}
       hasFailed={!!editor.failure}
       onDiscard={editor.discardChanges}

@@ -20,8 +20,8 @@ export function RestaurantFormScreen({ route }: ScreenProps<'RestaurantForm'>): 
 
   const loadDraft = useCallback(() => {
     setError(undefined);
-    dispatch(openDraft(restaurantId)).then(setOpenedDraft, setError);
-  }, [dispatch, restaurantId]);
+    dispatch(openDraft(restaurantId, note)).then(setOpenedDraft, setError);
+  }, [dispatch, restaurantId, note]);
 
   // A failed load is retried after a sign-in or a reconnection.
   useEffect(() => {
@@ -31,7 +31,7 @@ export function RestaurantFormScreen({ route }: ScreenProps<'RestaurantForm'>): 
   if (openedDraft) {
     return (
       <Screen>
-        <RestaurantForm openedDraft={openedDraft} note={note} />
+        <RestaurantForm openedDraft={openedDraft} />
       </Screen>
     );
   }

@@ -62,10 +62,15 @@ export function useRestaurantEditor(initialDraft: EditorDraft, callbacks: Editor
   const [runningAction, setRunningAction] = useState<EditorAction>();
   const [failure, setFailure] = useState<ApiFailure>();
 
+  /** Reads the store, because a save can find that another editor changed the status. */
+  function isPublished(): boolean {
+    return selectEditorDraft(store.getState(), restaurantId)?.savedVersion?.status === 'published';
+  }
+
   // The resolver runs in the same event as the press, before `submitAction` has been rendered.
   const isPublishing = useRef(false);
   const form = useDraftForm(initialDraft, () =>
-    isPublishing.current || status === 'published' ? 'publishing' : 'draft',
+    isPublishing.current || isPublished() ? 'publishing' : 'draft',
   );
 
   function reportRefusal(errorPaths: string[]): void {
@@ -103,7 +108,7 @@ export function useRestaurantEditor(initialDraft: EditorDraft, callbacks: Editor
     isPublishing.current = false;
     setSubmitAction(undefined);
     haptics.trigger('success');
-    const savedMessage = status === 'published' ? 'savedAndLive' : 'saved';
+    const savedMessage = isPublished() ? 'savedAndLive' : 'saved';
     showToast({ message: t(`restaurantForm.${action === 'publish' ? 'published' : savedMessage}`) });
   }
 

@@ -8,9 +8,8 @@ import {
   editorDraftOpened,
   editorDraftRemoved,
   editorDraftUpdated,
-  NEW_DRAFT_KEY,
   selectEditorDraft,
-  selectHasEditorDraft,
+  selectUnsavedDrafts,
   type EditorDraft,
   type SavedVersion,
 } from '../editorDrafts.slice';
@@ -60,18 +59,26 @@ function fetchSavedVersion(restaurantId: string): AppThunk<Promise<SavedVersion>
 }
 
 /** Restores unsaved work without a request. Without `restaurantId`, opens a new restaurant. */
-export function openDraft(restaurantId: string | undefined): AppThunk<Promise<OpenedDraft>> {
+export function openDraft(
+  restaurantId: string | undefined,
+  dinerNote?: string,
+): AppThunk<Promise<OpenedDraft>> {
   return async (dispatch, getState) => {
-    const draftKey = restaurantId ?? NEW_DRAFT_KEY;
-    const storedDraft = selectEditorDraft(getState(), draftKey);
-    if (storedDraft && selectHasEditorDraft(getState(), draftKey))
-      return { draft: storedDraft, isRestored: true };
+    const storedDraft = selectUnsavedDrafts(getState()).find(draft =>
+      restaurantId ? draft.restaurantId === restaurantId : !draft.savedVersion,
+    );
+    if (storedDraft) {
+      const draft = { ...storedDraft, dinerNote: dinerNote ?? storedDraft.dinerNote };
+      dispatch(editorDraftOpened(draft));
+      return { draft, isRestored: true };
+    }
 
     const savedVersion = restaurantId ? await dispatch(fetchSavedVersion(restaurantId)) : undefined;
     const draft = {
       restaurantId: restaurantId ?? createUuid(),
       values: savedVersion?.values ?? EMPTY_FORM_VALUES,
       savedVersion,
+      dinerNote,
     };
     dispatch(editorDraftOpened(draft));
     return { draft, isRestored: false };

@@ -43,8 +43,10 @@ export const editor = {
     },
     ready: 'Ready to publish',
     unsaved: 'Unsaved changes',
-    unsavedNew: 'Unsaved new restaurant',
-    continueEditing: 'Carry on where you left off',
+    keptForLater: 'Kept for later',
+    unnamed: 'Unnamed restaurant',
+    count_one: '{{count}} restaurant',
+    count_other: '{{count}} restaurants',
     empty: {
       title: 'No restaurants yet',
       message: 'Add the first one, or bring the guide in from a spreadsheet.',

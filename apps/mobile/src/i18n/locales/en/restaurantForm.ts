@@ -76,16 +76,17 @@ export const restaurantForm = {
     message: 'It will be deleted for every editor. This can’t be undone.',
   },
   basics: {
-    cuisineHint: 'Lists show the first one that you choose.',
-    mainCuisine: 'Lists show {{cuisine}}.',
+    cuisineHint: 'The first one that you choose is the main cuisine.',
+    mainCuisine: 'Main cuisine: {{cuisine}}',
     contacts: 'Contacts',
   },
   location: {
     coordinatesPlaceholder: '35.5161, 24.0181',
-    coordinatesHint: 'Paste a point or a map link, or tap the map.',
+    coordinatesHint: 'Paste a point or map link, or zoom in and tap the map.',
     areaHint: 'The town, village or neighbourhood.',
     addressGreekHint: 'Diners can show this to a taxi driver.',
     pin: 'Position of the restaurant',
+    pinMoved: 'Pin moved',
   },
   hours: {
     hint: 'For a midday break, add two periods to a day.',

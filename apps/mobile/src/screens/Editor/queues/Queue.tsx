@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
+import { List } from '../../../components/layout/List';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useShowFailure } from '../../../hooks/useShowFailure';
@@ -59,7 +59,7 @@ export function Queue<Item extends { id: string }>({
     );
   }
   return (
-    <FlashList
+    <List
       data={query.data}
       keyExtractor={item => item.id}
       // The key stops a recycled cell from passing a card's pending request on to another item.

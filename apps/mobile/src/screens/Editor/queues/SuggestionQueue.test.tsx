@@ -48,6 +48,19 @@ it('opens the prefilled draft with the diner’s note on Accept', async () => {
   expect(screen.getByText(/Six tables behind the church/)).toBeOnTheScreen();
 });
 
+it('keeps the diner’s note with changes that were kept for later', async () => {
+  const app = await renderQueue();
+  await pressButton(app, 'Accept');
+  await app.user.paste(await screen.findByLabelText('Name'), 'I Kokkini Karekla');
+  await pressButton(app, 'Back');
+  await pressButton(app, 'Keep for later');
+  await openTab(app, 'Restaurants');
+
+  await pressButton(app, /^Kept for later/);
+
+  expect(screen.getByText(/Six tables behind the church/)).toBeOnTheScreen();
+});
+
 it('labels a mistake report with its type', async () => {
   await renderQueue({ restaurants: [restaurant], suggestions: [mistakeReport] });
 

@@ -1,7 +1,7 @@
 import type { EditorRestaurantSummary, RestaurantStatus } from '@kerasma/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Badge } from '../../../components/feedback/Badge';
@@ -9,12 +9,14 @@ import type { Tone } from '../../../components/feedback/tones';
 import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/Photo';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { selectHasEditorDraft } from '../../../store/editorDrafts.slice';
+import { selectHasUnsavedChanges } from '../../../store/editorDrafts.slice';
 import { useAppSelector } from '../../../store/hooks';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../../theme';
 import { describeMissingFields } from './describeMissingFields';
 
 export const THUMBNAIL_SIZE = 56;
+/** Below this width, scaled with the font, the status badge wraps under the texts. */
+const MIN_TEXT_WIDTH = 150;
 
 const STATUS_TONES: Record<RestaurantStatus, Tone> = {
   published: 'success',
@@ -33,7 +35,8 @@ export const EditorRestaurantRow = memo(function EditorRestaurantRow({
 }: EditorRestaurantRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatName, formatLocality } = useFormatters();
-  const hasUnsavedChanges = useAppSelector(state => selectHasEditorDraft(state, restaurant.id));
+  const { fontScale } = useWindowDimensions();
+  const hasUnsavedChanges = useAppSelector(state => selectHasUnsavedChanges(state, restaurant.id));
   const locality = formatLocality(restaurant);
   const missingFieldsText = describeMissingFields(restaurant.missingFields, t);
 
@@ -41,7 +44,7 @@ export const EditorRestaurantRow = memo(function EditorRestaurantRow({
     <Touchable onPress={() => onPress(restaurant.id)} style={styles.row}>
       <Photo url={restaurant.coverPhotoUrl} size="thumbnail" style={styles.photo} />
       <View style={styles.details}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {formatName(restaurant)}
           </AppText>
@@ -95,8 +98,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  // Below this width the status badge wraps under the texts.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
   unsaved: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   unsavedLabel: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { EditorRestaurantPage, EditorRestaurantSummary } from '@kerasma/shared';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { Button } from '../../../components/controls/Button';
 import { ErrorState } from '../../../components/feedback/ErrorState';
 import { ListSkeleton } from '../../../components/feedback/ListSkeleton';
 import { ListDivider } from '../../../components/layout/Divider';
+import { List } from '../../../components/layout/List';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useShowFailure } from '../../../hooks/useShowFailure';
@@ -19,9 +20,6 @@ import { SCREEN_MARGIN } from '../../../theme';
 import { EditorOfflineBanner } from '../EditorOfflineBanner';
 import { EditorRestaurantRow, THUMBNAIL_SIZE } from './EditorRestaurantRow';
 import { NoRestaurants } from './NoRestaurants';
-
-// FlashList would otherwise hold the old top row in view, hiding a restaurant that was just saved above it.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface RestaurantListProps {
   filter: EditorRestaurantFilter;
@@ -54,9 +52,11 @@ export function RestaurantList({ filter, onResetFilter }: RestaurantListProps): 
     [openForm],
   );
 
+  // A new filter and a refetch both reduce the list to its first page, which starts with the latest change.
+  const hasOnePage = data?.pages.length === 1;
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+    if (hasOnePage) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, hasOnePage]);
 
   if (error && !currentData) return <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />;
   if (currentData && restaurants?.length === 0) {
@@ -76,7 +76,7 @@ export function RestaurantList({ filter, onResetFilter }: RestaurantListProps): 
     );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       testID="editor-restaurants"
       data={restaurants}
@@ -87,9 +87,6 @@ export function RestaurantList({ filter, onResetFilter }: RestaurantListProps): 
       ListFooterComponent={hasNextPage ? nextPageFooter : null}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom }}
       {...refreshProps}
     />

@@ -1,6 +1,6 @@
 import { buildRestaurant } from '@kerasma/shared/test';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { buildDraft, renderEditorTab } from '../../../../test/editorSteps';
+import { buildDraft, openTab, renderEditorTab } from '../../../../test/editorSteps';
 import { createFakeServer } from '../../../../test/fakeServer';
 import { pressButton } from '../../../../test/searchSteps';
 
@@ -86,6 +86,45 @@ it('requests pages until the last one', async () => {
   ]);
 });
 
+describe('with two pages loaded', () => {
+  async function renderTwoPages() {
+    const app = await renderEditorTab({ restaurants: buildDrafts(101) });
+    await fireEventAsync(screen.getByTestId('editor-restaurants'), 'endReached');
+    await app.waitUntilIdle();
+    app.server.requests.length = 0;
+    return app;
+  }
+
+  it('refetches only the first page after a save', async () => {
+    const app = await renderTwoPages();
+    await pressButton(app, 'Add a restaurant');
+    await app.user.paste(screen.getByLabelText('Name'), 'To Steki');
+
+    await pressButton(app, 'Save draft');
+
+    expect(app.server.getRequests('GET /editor/restaurants')).toHaveLength(1);
+  });
+
+  it('keeps both pages on return to the foreground', async () => {
+    const { server, sendToBackground, bringToForeground } = await renderTwoPages();
+    await sendToBackground();
+
+    await bringToForeground();
+
+    expect(server.getRequests('GET /editor/restaurants')).toEqual([]);
+  });
+});
+
+it('shows another editor’s change on return to the foreground', async () => {
+  const { server, sendToBackground, bringToForeground } = await renderEditorTab({ restaurants });
+  await sendToBackground();
+  server.updateRestaurant(draft.id, { name: 'Treis Lemonies' });
+
+  await bringToForeground();
+
+  expect(screen.getByText('Treis Lemonies')).toBeOnTheScreen();
+});
+
 it('keeps its rows and offers a retry when the next page fails', async () => {
   const { server, waitUntilIdle } = await renderEditorTab({ restaurants: buildDrafts(101) });
   server.setFaultOnce('GET /editor/restaurants', { failure: 'internalError' });
@@ -121,9 +160,25 @@ it('leads back to an unsaved new restaurant', async () => {
   await pressButton(app, 'Add a restaurant');
   await keepNameForLater(app, 'To Steki');
 
-  await pressButton(app, /^Unsaved new restaurant/);
+  await pressButton(app, /^Kept for later/);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('To Steki');
+});
+
+it('opens unsaved changes offline after a restart, without the list', async () => {
+  const app = await renderEditorTab({ restaurants });
+  await pressButton(app, /Dyo Lemonies/);
+  await keepNameForLater(app, 'Treis Lemonies');
+  await pressButton(app, 'Add a restaurant');
+  await keepNameForLater(app, 'To Steki');
+  await app.goOffline();
+  await app.restartApp();
+  await openTab(app, /^Editor/);
+
+  await pressButton(app, /^Kept for later/);
+  await pressButton(app, 'Treis Lemonies');
+
+  expect(await screen.findByDisplayValue('Treis Lemonies')).toBeOnTheScreen();
 });
 
 it('shows a saved change after going back', async () => {

@@ -7,7 +7,7 @@ import { SearchField } from '../../../components/forms/SearchField';
 import { SCREEN_MARGIN, SPACING } from '../../../theme';
 import { RestaurantList } from './RestaurantList';
 import { StatusChips } from './StatusChips';
-import { UnsavedRestaurantRow } from './UnsavedRestaurantRow';
+import { UnsavedDraftsCard } from './UnsavedDraftsCard';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -37,7 +37,7 @@ export function RestaurantSection(): ReactElement {
         />
       </View>
       <StatusChips value={status} counts={statusCounts} onChange={setStatus} />
-      <UnsavedRestaurantRow />
+      <UnsavedDraftsCard />
       <RestaurantList filter={filter} onResetFilter={resetFilter} />
     </>
   );

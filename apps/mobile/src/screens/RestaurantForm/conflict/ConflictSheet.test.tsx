@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildDraft, renderForm } from '../../../../test/renderForm';
+import { buildDraft } from '../../../../test/editorSteps';
+import { renderForm } from '../../../../test/renderForm';
 
 describe('a stale rowVersion', () => {
   it('shows the other change, and merges fields that only one editor changed', async () => {
@@ -29,6 +30,17 @@ describe('a stale rowVersion', () => {
     await pressControl('Combine and save');
 
     expect(server.getRestaurant(draft.id).name).toBe(expectedName);
+  });
+
+  it('says that the save is live when the other editor has published the draft', async () => {
+    const draft = buildDraft();
+    const { server, pressControl, fillInput } = await renderForm(draft);
+    await fillInput('Name', 'Kyra Maria');
+    server.updateRestaurant(draft.id, { status: 'published' });
+
+    await pressControl('Save draft');
+
+    expect(screen.getByText('Saved. Diners see the change now.')).toBeOnTheScreen();
   });
 
   it('is not hidden by unpublishing in between', async () => {

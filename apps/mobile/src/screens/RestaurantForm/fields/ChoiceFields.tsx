@@ -9,7 +9,7 @@ import {
 } from '@kerasma/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { Field, type FieldProps } from '../../../components/forms/Field';
@@ -21,6 +21,9 @@ import { toggleItem, toggleOption } from '../listEdits';
 import { FieldAnchor } from './TabScrollView';
 import { useChipColumnStyle } from './useChipColumnStyle';
 import { useFormField } from './useFormField';
+
+/** The window width, at the default text size, from which the four region labels fit on one line. */
+const MIN_REGION_ROW_WIDTH = 375;
 
 function ChipField({
   name,
@@ -111,6 +114,8 @@ export function FeaturesField(): ReactElement {
 export function RegionField(): ReactElement {
   const { t } = useTranslation();
   const labels = REGION_LABELS[useLanguage()];
+  const { width, fontScale } = useWindowDimensions();
+  const chipStyle = useChipColumnStyle(width / fontScale < MIN_REGION_ROW_WIDTH ? 2 : REGIONS.length);
   const { value, updateValue, getError } = useFormField('region', t('restaurantForm.required.region'));
 
   return (
@@ -122,14 +127,9 @@ export function RegionField(): ReactElement {
           label={labels[region]}
           isSelected={value === region}
           onPress={() => updateValue(() => region)}
-          style={styles.regionChip}
+          style={chipStyle}
         />
       ))}
     </ChipField>
   );
 }
-
-const styles = StyleSheet.create({
-  // The four regions then fit on one line of most phones.
-  regionChip: { paddingHorizontal: 11 },
-});

@@ -1,7 +1,8 @@
 import { ISLAND_BOUNDS, isOnIsland, parseCoordinates, type Coordinates } from '@kerasma/shared';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShowToast } from '../../../components/feedback/Toast';
 import { TextField } from '../../../components/forms/TextField';
 import { MapPin } from '../../../components/restaurant/MapPin';
 import type { MapBounds, MapHandle, MapMarker } from '../../../device/DeviceComponents';
@@ -43,7 +44,9 @@ export function CoordinatesField(): ReactElement {
   const { colorScheme } = useTheme();
   const styles = useStyles();
   const { Map } = useDeviceServices().components;
+  const showToast = useShowToast();
   const mapRef = useRef<MapHandle>(null);
+  const lastTappedText = useRef<string>(undefined);
   const field = useFormField('coordinates', t('restaurantForm.required.coordinates'));
 
   const position = useMemo(() => readIslandPosition(field.value), [field.value]);
@@ -52,14 +55,27 @@ export function CoordinatesField(): ReactElement {
     return position ? [{ ...position, id: 'position', variant: 'open', accessibilityLabel }] : [];
   }, [position, t]);
 
-  function changeText(text: string): void {
+  // The map follows every change but its own taps, which keep the editor's zoom.
+  useEffect(() => {
+    if (position && field.value !== lastTappedText.current)
+      mapRef.current?.showBounds(getPinBounds(position));
+  }, [position, field.value]);
+
+  function setText(text: string): void {
     field.updateValue(() => text);
-    const typedPosition = readIslandPosition(text);
-    if (typedPosition) mapRef.current?.showBounds(getPinBounds(typedPosition));
   }
 
   function movePin({ lat, lng }: Coordinates): void {
-    field.updateValue(() => formatCoordinates({ lat: roundDegrees(lat), lng: roundDegrees(lng) }));
+    const previousText = field.value;
+    // A tap that was meant to stop a scroll or to dismiss the keyboard also reaches the native map.
+    if (position && previousText !== lastTappedText.current) {
+      showToast({
+        message: t('restaurantForm.location.pinMoved'),
+        action: { label: t('common.undo'), onPress: () => setText(previousText) },
+      });
+    }
+    lastTappedText.current = formatCoordinates({ lat: roundDegrees(lat), lng: roundDegrees(lng) });
+    setText(lastTappedText.current);
   }
 
   return (
@@ -70,7 +86,7 @@ export function CoordinatesField(): ReactElement {
         hint={t('restaurantForm.location.coordinatesHint')}
         error={field.getError()}
         value={field.value}
-        onChangeText={changeText}
+        onChangeText={setText}
         onBlur={field.markTouched}
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { buildDraft } from '../../../../test/editorSteps';
 import { confirmPicker } from '../../../../test/confirmPicker';
-import { buildDraft, renderForm } from '../../../../test/renderForm';
+import { renderForm } from '../../../../test/renderForm';
 
 const MONDAY_LUNCH = { weekday: 1, opens: '12:00', closes: '16:00' };
 

@@ -1,6 +1,7 @@
 import type { MenuItem } from '@kerasma/shared';
 import { screen } from '@testing-library/react-native';
-import { buildDraft, renderForm } from '../../../../test/renderForm';
+import { buildDraft } from '../../../../test/editorSteps';
+import { renderForm } from '../../../../test/renderForm';
 
 const DAKOS = { section: 'Starters', name: 'Dakos' };
 const LAMB = { section: 'Mains', name: 'Lamb' };

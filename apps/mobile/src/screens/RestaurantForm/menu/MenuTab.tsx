@@ -1,5 +1,5 @@
 import { RESTAURANT_MAX_COUNTS } from '@kerasma/shared';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { use, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/controls/Button';
 import { TextButton } from '../../../components/controls/TextButton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { List } from '../../../components/layout/List';
 import { useSheet } from '../../../components/sheets/useSheet';
 import { SCREEN_MARGIN, SPACING } from '../../../theme';
 import { ScrollRequestContext } from '../fields/ScrollRequestContext';
@@ -127,13 +128,12 @@ export function MenuTab({ notices }: { notices: ReactElement }): ReactElement {
               onPress={() => setIsReordering(!isReordering)}
             />
           </View>
-          <FlashList
+          <List
             ref={listRef}
             data={rows}
             renderItem={renderRow}
             keyExtractor={getMenuRowKey}
             getItemType={row => row.type}
-            maintainVisibleContentPosition={{ disabled: true }}
             onLoad={() => setIsListLoaded(true)}
             ListHeaderComponent={<View style={styles.listNotices}>{notices}</View>}
             ListFooterComponent={<View style={styles.footer}>{addSectionButton}</View>}

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { TextButton } from '../../../components/controls/TextButton';
 import { useShowToast } from '../../../components/feedback/Toast';
@@ -24,13 +24,13 @@ export function SectionSheet({
   const { formatName } = useFormatters();
   const showToast = useShowToast();
   const { value: menu, updateValue, getError } = useFormField('menu');
+  const nameGreekRef = useRef<TextInput>(null);
   const section = menu[sectionIndex] ?? BLANK_SECTION;
 
   function getFieldProps(name: 'name' | 'nameGreek'): Partial<TextFieldProps> {
     return {
       value: section[name],
       error: getError(`${sectionIndex}.${name}`),
-      enterKeyHint: 'done',
       onChangeText: text =>
         updateValue(current => updateItem(current, sectionIndex, item => ({ ...item, [name]: text }))),
     };
@@ -60,12 +60,18 @@ export function SectionSheet({
           label={t('restaurantForm.menu.sectionName')}
           placeholder={t('restaurantForm.menu.sectionPlaceholder')}
           autoFocus={section.name === ''}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => nameGreekRef.current?.focus()}
         />
         <TextField
           {...getFieldProps('nameGreek')}
+          ref={nameGreekRef}
           label={t('restaurantForm.menu.sectionNameGreek')}
           placeholder={t('restaurantForm.menu.sectionPlaceholderGreek')}
           isOptional
+          enterKeyHint="done"
+          onSubmitEditing={controller.close}
         />
         <TextButton
           icon="trash"

@@ -1,8 +1,9 @@
 import { MAX_PHOTO_BYTES } from '@kerasma/shared';
 import { buildId } from '@kerasma/shared/test';
 import { screen } from '@testing-library/react-native';
+import { buildDraft } from '../../../../test/editorSteps';
 import { buildPickedFile } from '../../../../test/fakeDeviceServices';
-import { buildDraft, renderForm } from '../../../../test/renderForm';
+import { renderForm } from '../../../../test/renderForm';
 
 const UPLOAD_ROUTE = 'POST /editor/photos';
 
