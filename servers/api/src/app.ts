@@ -42,6 +42,8 @@ interface AppOptions {
 }
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+/** Covers a page of restaurants. A compression stream for each waiting response would take more memory. */
+const MAX_SYNC_COMPRESSION_BYTES = 256 * 1024;
 /** Long enough for the largest photo on a weak signal. */
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 const IDLE_SOCKET_TIMEOUT_MS = 60_000;
@@ -80,7 +82,11 @@ export async function buildApp({
   await registerRateLimit(app);
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1024 } });
   await registerApiReference(app);
 

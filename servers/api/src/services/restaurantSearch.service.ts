@@ -7,8 +7,11 @@ import {
   type SearchFilter,
   type SortOrder,
 } from '@kerasma/shared';
+import { LRUCache } from 'lru-cache';
 import { getVoteCounts, type CatalogSnapshot } from './catalog.service';
 import type { CatalogContent } from './catalogContent';
+
+const MAX_SERIALIZED_RESTAURANTS = 1000;
 
 interface RestaurantSearch extends Partial<SearchFilter> {
   ids?: string[];
@@ -33,14 +36,11 @@ export function searchRestaurants(
   );
 }
 
-/** Holds the properties of each cached restaurant as JSON, without the braces, for as long as it is cached. */
-const serializedProperties = new WeakMap<CatalogRestaurant, Buffer>();
-
-function serializeProperties(restaurant: CatalogRestaurant): Buffer {
-  const json = serializedProperties.get(restaurant) ?? Buffer.from(JSON.stringify(restaurant).slice(1, -1));
-  serializedProperties.set(restaurant, json);
-  return json;
-}
+/** Holds the properties of recently served restaurants as JSON, without the braces. */
+const serializedProperties = new LRUCache<CatalogRestaurant, Buffer>({
+  max: MAX_SERIALIZED_RESTAURANTS,
+  memoMethod: restaurant => Buffer.from(JSON.stringify(restaurant).slice(1, -1)),
+});
 
 /** Returns a `RestaurantPage` as JSON. Serialising menus anew would take longer than the rest of the request. */
 export function serializeRestaurantPage(
@@ -52,7 +52,7 @@ export function serializeRestaurantPage(
     const { likeCount, dislikeCount } = getVoteCounts(snapshot, restaurant.id);
     return [
       Buffer.from(index === 0 ? '{' : ',{'),
-      serializeProperties(restaurant),
+      serializedProperties.memo(restaurant),
       Buffer.from(`,"likeCount":${likeCount},"dislikeCount":${dislikeCount}}`),
     ];
   });
