@@ -6,38 +6,6 @@ const API_URL = process.env.API_URL ?? 'http://127.0.0.1:4000';
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
-// Vite reloads the page when it meets an import that its start-up scan missed, as after an edit.
-const PREBUNDLED_IMPORTS = [
-  '@fortawesome/free-brands-svg-icons/fa*',
-  '@fortawesome/free-regular-svg-icons/fa*',
-  '@fortawesome/free-solid-svg-icons/fa*',
-  '@fortawesome/react-native-fontawesome',
-  '@react-navigation/bottom-tabs',
-  '@react-navigation/native',
-  '@react-navigation/native-stack',
-  '@reduxjs/toolkit',
-  '@reduxjs/toolkit/query',
-  '@reduxjs/toolkit/query/react',
-  '@shopify/flash-list',
-  'axios',
-  'date-fns-tz/fromZonedTime',
-  'i18next',
-  'libphonenumber-js/min',
-  'react-error-boundary',
-  'react-hook-form',
-  'react-i18next',
-  'react-native-gesture-handler',
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  'react-native-keyboard-controller',
-  'react-native-modal',
-  'react-native-reanimated',
-  'react-native-svg',
-  'react-native-worklets',
-  'react-redux',
-  'redux-persist',
-  'uuid',
-];
-
 const ANIMATION_SOURCE_PATTERN =
   /(apps\/mobile\/src|node_modules\/react-native-(reanimated|worklets|gesture-handler|keyboard-controller))\/.*\.(js|tsx?)$/;
 /** How the settings cookie of simulator.ts encodes the offline switch. */
@@ -95,9 +63,6 @@ export default defineConfig(({ command }) => {
     define,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
-      include: PREBUNDLED_IMPORTS,
-      // Imported one ES module at a time, so it is served as published.
-      exclude: ['date-fns'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
         resolve: { extensions: EXTENSIONS },

@@ -49,18 +49,11 @@ export class Phone {
     const proxyUrl = new URL('/api', environment.previewUrl).href;
 
     page.on('pageerror', error => phone.pageErrors.push(error.stack ?? error.message));
-    page.on('response', response => {
-      if (response.request().resourceType() === 'script' && response.status() >= 400) {
-        phone.pageErrors.push(`Module ${response.url()} failed with status ${response.status()}`);
-      }
-    });
     await context.route(`${proxyUrl}/**`, route =>
       phone.isOffline
         ? route.abort('internetdisconnected')
         : route.continue({ url: route.request().url().replace(proxyUrl, environment.apiUrl) }),
     );
-    // A Vite dev server would reload the page through this socket whenever a file is saved.
-    await context.routeWebSocket(/token=/, () => undefined);
     await context.exposeFunction('recordDeviceEvent', (event: DeviceEvent) => phone.events.push(event));
     await context.addInitScript("addEventListener('deviceevent', event => recordDeviceEvent(event.detail))");
     return phone;

@@ -2,6 +2,7 @@ import { createPool } from '@kerasma/api/db/pool';
 import { createTestDatabase } from '@kerasma/api/test/database';
 import { getCachedTemplate } from './databases';
 import { DEFAULT_TIME } from './Phone';
+import { startPreview } from './startPreview';
 
 async function seedDatabase(databaseUrl: string): Promise<void> {
   const { seedSampleGuide } = await import('../../dev/sampleGuide/seedSampleGuide');
@@ -20,9 +21,6 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
       await seedTemplate();
       process.env.E2E_TEMPLATE_URL = template.databaseUrl;
     }
-    if (process.env.PREVIEW_URL) return template.drop;
-
-    const { startPreview } = await import('./startPreview');
     const preview = await startPreview();
     process.env.PREVIEW_URL = preview.url;
     return () => preview.stop().finally(template.drop);

@@ -1,4 +1,4 @@
-import { version } from '@kerasma/mobile/package.json';
+import { version } from '@kerasma/mobile/app.json';
 import type { DeviceServices } from '@kerasma/mobile/src/device/DeviceServices';
 import { reportDeviceEvent } from '../simulator';
 import { Blur } from './Blur';
