@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import type { DeviceEvent } from '../simulator';
 
-const MAX_ENTRY_COUNT = 4;
+const MAX_ENTRY_COUNT = 3;
 
 function describeEvent(event: DeviceEvent): string | null {
   switch (event.kind) {

@@ -1,4 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
+import { TEST_LOGIN } from '../../testLogin';
 import { readSettings, type SimulatedPosition, type SimulatorSettings, updateSettings } from '../simulator';
 import { TOWNS } from '../towns';
 import { DeviceEventLog } from './DeviceEventLog';
@@ -9,6 +10,7 @@ const SPECIAL_POSITION_LABELS = {
   servicesOff: 'Location services off',
   timedOut: 'Timeout',
 };
+const FONT_SCALES = [1, 1.3, 2];
 
 export function PreviewPage(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -26,6 +28,12 @@ export function PreviewPage(): ReactElement {
     frameRef.current?.contentDocument?.dispatchEvent(new Event('visibilitychange'));
   }
 
+  function changeFontScale(fontScale: number): void {
+    changeSettings({ fontScale });
+    // The app page applies the scale once, at launch.
+    frameRef.current?.contentWindow?.location.replace('/app');
+  }
+
   return (
     <main>
       <iframe ref={frameRef} title="Kerasma" src="/app" />
@@ -33,7 +41,7 @@ export function PreviewPage(): ReactElement {
         <h1>Kerasma</h1>
         <p>The phone app in a browser. These controls stand in for the phone’s hardware.</p>
         <button onClick={() => frameRef.current?.contentWindow?.dispatchEvent(new Event('simulatorshake'))}>
-          Shake the phone
+          Shake the phone on Discover
         </button>
         <div className="card">
           <label>
@@ -54,6 +62,19 @@ export function PreviewPage(): ReactElement {
             </select>
           </label>
           <label>
+            Text size
+            <select
+              value={settings.fontScale}
+              onChange={event => changeFontScale(Number(event.target.value))}
+            >
+              {FONT_SCALES.map(fontScale => (
+                <option key={fontScale} value={fontScale}>
+                  {fontScale * 100}%
+                </option>
+              ))}
+            </select>
+          </label>
+          <label>
             Offline
             <input
               type="checkbox"
@@ -62,6 +83,10 @@ export function PreviewPage(): ReactElement {
             />
           </label>
         </div>
+        <p>
+          To edit the guide, open More › Editor sign-in with <b>{TEST_LOGIN.email}</b> and{' '}
+          <b>{TEST_LOGIN.password}</b>.
+        </p>
         <DeviceEventLog />
       </aside>
     </main>

@@ -23,7 +23,10 @@ iframe {
 aside {
   display: grid;
   gap: 12px;
+  align-content: start;
   width: 270px;
+  /* Reserves room for a full log, so that a new entry does not move the controls. */
+  min-height: min(680px, 100vh - 40px);
 }
 h1 {
   margin: 0;
@@ -32,6 +35,11 @@ h1 {
 p {
   margin: 0;
   color: light-dark(#555, #ababab);
+}
+b {
+  color: light-dark(#000, #fff);
+  font-family: Inter-Medium;
+  white-space: nowrap;
 }
 button {
   height: 46px;
