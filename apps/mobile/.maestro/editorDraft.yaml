@@ -28,6 +28,8 @@ name: Signs in as an editor, saves a draft and deletes it
     env:
       LABEL: Name
       VALUE: Maestro Draft
+# The first press moves to the Greek name, and the second closes the keyboard.
+- pressKey: Enter
 - pressKey: Enter
 - tapOn: Save draft
 # Only a saved draft has this button.
