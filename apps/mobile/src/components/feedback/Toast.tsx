@@ -1,4 +1,14 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -8,7 +18,7 @@ import { AppText } from '../AppText';
 import { TextButton } from '../controls/TextButton';
 
 const TOAST_DURATION_MS = 5000;
-/** Clears the tab bar and a BottomBar. */
+/** Clears the tab bar, a BottomBar and a sheet's footer. */
 const TOAST_BOTTOM_OFFSET = 84;
 
 interface Toast {
@@ -16,15 +26,34 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const ShowToastContext = createContext<(toast: Toast) => void>(() => {});
+interface OutletState {
+  toast?: Toast;
+  /** The outlet that was mounted last, which is the one in front. */
+  activeOutletId?: string;
+  /** Returns a function that unregisters the outlet. */
+  registerOutlet?: (outletId: string) => () => void;
+}
 
-/** Returns a function that shows a brief message, replacing the current one. An open sheet covers it. */
+const OutletContext = createContext<OutletState>({});
+const ShowToastContext = createContext<(toast: Toast | undefined) => void>(() => {});
+
+/** Returns a function that shows a brief message, replacing the current one. */
 export function useShowToast(): (toast: Toast) => void {
   return use(ShowToastContext);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast>();
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+
+  const registerOutlet = useCallback((outletId: string) => {
+    setOutletIds(ids => [...ids, outletId]);
+    return () => setOutletIds(ids => ids.filter(id => id !== outletId));
+  }, []);
+  const outletState = useMemo(
+    () => ({ toast, activeOutletId: outletIds.at(-1), registerOutlet }),
+    [toast, outletIds, registerOutlet],
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -35,19 +64,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(undefined)} />}
+      <OutletContext value={outletState}>
+        {children}
+        <ToastOutlet />
+      </OutletContext>
     </ShowToastContext>
   );
 }
 
-function ToastView({
-  toast: { message, action },
-  onDismiss,
-}: {
-  toast: Toast;
-  onDismiss: () => void;
-}): ReactElement {
+/** Draws the current toast. A modal covers the provider's outlet, so it renders one of its own. */
+export function ToastOutlet(): ReactElement | null {
+  const outletId = useId();
+  const { toast, activeOutletId, registerOutlet } = use(OutletContext);
+
+  useEffect(() => registerOutlet?.(outletId), [registerOutlet, outletId]);
+
+  return toast && outletId === activeOutletId ? <ToastView key={toast.message} {...toast} /> : null;
+}
+
+function ToastView({ message, action }: Toast): ReactElement {
+  const setToast = use(ShowToastContext);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -63,7 +99,7 @@ function ToastView({
               label={action.label}
               color="toastAction"
               onPress={() => {
-                onDismiss();
+                setToast(undefined);
                 action.onPress();
               }}
             />

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADII, SCREEN_MARGIN, SHADOWS, SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../controls/IconButton';
+import { ToastOutlet } from '../feedback/Toast';
 import type { SheetController } from './useSheet';
 
 const SLIDE_DURATION_MS = 240;
@@ -34,7 +36,6 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   const slideDurationMs = useReducedMotion() ? 1 : SLIDE_DURATION_MS;
 
   return (
@@ -47,7 +48,6 @@ export function Sheet({
       onModalHide={controller.handleHidden}
       swipeDirection="down"
       propagateSwipe
-      avoidKeyboard
       statusBarTranslucent
       animationInTiming={slideDurationMs}
       animationOutTiming={slideDurationMs}
@@ -56,12 +56,12 @@ export function Sheet({
       backdropTransitionOutTiming={1}
       style={styles.modal}
     >
-      <View
+      {/* The modal's `avoidKeyboard` does nothing on Android, where an edge-to-edge window is not resized. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         onAccessibilityEscape={controller.close}
-        style={[
-          styles.sheet,
-          { maxHeight: windowHeight - insets.top, paddingBottom: insets.bottom + SPACING.md },
-        ]}
+        style={[styles.sheet, { marginTop: insets.top }]}
       >
         <View style={styles.handle} />
         {!isCompact && (
@@ -90,7 +90,9 @@ export function Sheet({
           </ScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+        <View style={{ height: insets.bottom + SPACING.md }} />
+      </KeyboardAvoidingView>
+      <ToastOutlet />
     </Modal>
   );
 }

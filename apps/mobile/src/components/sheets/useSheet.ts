@@ -14,7 +14,11 @@ export function useSheet(): SheetController {
   const [isVisible, setIsVisible] = useState(false);
   const pendingCallback = useRef<() => void>(undefined);
 
-  const open = useCallback(() => setIsVisible(true), []);
+  const open = useCallback(() => {
+    // A sheet that reopens while it is leaving never reports that it has left.
+    pendingCallback.current = undefined;
+    setIsVisible(true);
+  }, []);
   const close = useCallback(() => setIsVisible(false), []);
   const closeThen = useCallback((callback: () => void) => {
     pendingCallback.current = callback;
