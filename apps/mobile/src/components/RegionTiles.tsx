@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { selectRestaurants } from '../store/catalog/catalog.selectors';
 import { useAppSelector } from '../store/hooks';
 import { createThemedStyles, RADII, SPACING } from '../theme';
@@ -23,11 +24,16 @@ export function RegionTiles({ onSelect }: { onSelect: (region: Region) => void }
   const { t } = useTranslation();
   const styles = useStyles();
   const regionCounts = useAppSelector(selectRegionCounts);
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.grid}>
       {regionCounts.map(({ region, count }) => (
-        <Touchable key={region} onPress={() => onSelect(region)} style={styles.tile}>
+        <Touchable
+          key={region}
+          onPress={() => onSelect(region)}
+          style={[styles.tile, isLargeText && styles.wideTile]}
+        >
           <BackgroundImage source={REGION_IMAGES[region]} />
           <PhotoScrim edge="bottom" height="70%" opacity={0.8} />
           <AppText variant="rowTitle" color="white">
@@ -47,7 +53,7 @@ const useStyles = createThemedStyles(colors => ({
   grid: { width: 600, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: {
     flexGrow: 1,
-    minWidth: '47%',
+    flexBasis: '47%',
     minHeight: 118,
     justifyContent: 'flex-end',
     gap: 2,
@@ -56,4 +62,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.black,
   },
+  wideTile: { flexBasis: '100%', minHeight: 160 },
 }));

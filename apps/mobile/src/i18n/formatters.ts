@@ -38,6 +38,7 @@ export interface Formatters {
 }
 
 export const TEXT_SEPARATOR = ' · ';
+const WORD_JOINER = '\u2060';
 
 /** Joins the parts that are present: "Seafood · €€ · Souda". */
 export function joinTextParts(parts: (string | undefined | false)[]): string {
@@ -46,6 +47,11 @@ export function joinTextParts(parts: (string | undefined | false)[]): string {
 
 export function formatPriceLevel(priceLevel: PriceLevel): string {
   return '€'.repeat(priceLevel);
+}
+
+/** For running text, where a line may otherwise break between two euro signs. */
+export function formatUnbreakablePriceLevel(priceLevel: PriceLevel): string {
+  return [...formatPriceLevel(priceLevel)].join(WORD_JOINER);
 }
 
 export function createFormatters(language: Language, t: TFunction): Formatters {
@@ -65,7 +71,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
       return areaName === regionName ? areaName : [areaName, regionName].filter(Boolean).join(', ');
     },
     formatCuisineAndPrice: ({ cuisines: [cuisine], priceLevel }) =>
-      joinTextParts([cuisine && CUISINE_LABELS[language][cuisine], formatPriceLevel(priceLevel)]),
+      joinTextParts([cuisine && CUISINE_LABELS[language][cuisine], formatUnbreakablePriceLevel(priceLevel)]),
     formatDistance(meters) {
       const { value, unit, fractionDigits } = roundDistance(meters);
       return t(`restaurant.distance.${unit}`, {

@@ -25,6 +25,7 @@ import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRota
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faCodeCompare } from '@fortawesome/free-solid-svg-icons/faCodeCompare';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faCloudSun } from '@fortawesome/free-solid-svg-icons/faCloudSun';
 import { faCompass } from '@fortawesome/free-solid-svg-icons/faCompass';
 import { faCookie } from '@fortawesome/free-solid-svg-icons/faCookie';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
@@ -86,7 +87,6 @@ import { faShuffle } from '@fortawesome/free-solid-svg-icons/faShuffle';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import { faTable } from '@fortawesome/free-solid-svg-icons/faTable';
 import { faTaxi } from '@fortawesome/free-solid-svg-icons/faTaxi';
 import { faThumbsDown as faThumbsDownOutline } from '@fortawesome/free-regular-svg-icons/faThumbsDown';
@@ -198,7 +198,7 @@ export const ICONS = {
   signOut: faRightFromBracket,
   spreadsheet: faTable,
   star: faStar,
-  sun: faSun,
+  sun: faCloudSun,
   taxi: faTaxi,
   trash: faTrashCan,
   umbrella: faUmbrellaBeach,

@@ -32,5 +32,7 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_FONT_SCALE = 2;
+/** Titles scale less than body text, as the system's do, so that a long word still fits on a line. */
+export const MAX_SCALED_FONT_SIZE = 36;
 /** For bars of fixed height, which the system's own apps also scale less. */
 export const MAX_BAR_FONT_SCALE = 1.2;

@@ -1,6 +1,7 @@
 import type { CatalogRestaurant, IslandTime } from '@kerasma/shared';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinTextParts } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../theme';
@@ -36,13 +37,18 @@ export const RestaurantRow = memo(function RestaurantRow({
   ...accessibilityProps
 }: RestaurantRowProps): ReactElement {
   const { formatName, formatCuisineAndPrice, formatLocality, formatDistance } = useFormatters();
+  const isLargeText = useIsLargeText();
 
   return (
     <View>
       <Touchable onPress={() => onPress(restaurant.id)} style={styles.row} {...accessibilityProps}>
-        <Photo url={restaurant.photoUrls[0]} size="thumbnail" style={styles.photo} />
+        <Photo
+          url={restaurant.photoUrls[0]}
+          size="thumbnail"
+          style={[styles.photo, isLargeText && styles.smallPhoto]}
+        />
         <View style={styles.texts}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
+          <AppText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.8} style={styles.name}>
             {formatName(restaurant)}
           </AppText>
           <AppText variant="caption" color="textMuted">
@@ -81,6 +87,7 @@ export const RestaurantRow = memo(function RestaurantRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 14, paddingVertical: 14, paddingHorizontal: SCREEN_MARGIN },
   photo: { width: 96, height: 96, borderRadius: RADII.thumbnail },
+  smallPhoto: { width: 56, height: 56 },
   texts: { flex: 1, gap: 3, paddingTop: SPACING.xs },
   name: { marginRight: SPACING.xxl },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginTop: 2 },

@@ -2,6 +2,7 @@ import { CUISINES, PRICE_LEVELS, type Feature } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { FEATURE_ICONS, SPACING } from '../../../theme';
 import { ChipGroup } from '../../controls/ChipGroup';
 import { Field } from '../../forms/Field';
@@ -24,6 +25,7 @@ const SEARCHABLE_FEATURES: Feature[] = [
 /** Every filter except the text. */
 export function FilterControls(filterProps: FilterProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.groups}>
@@ -36,7 +38,7 @@ export function FilterControls(filterProps: FilterProps): ReactElement {
             <CriterionChip
               key={priceLevel}
               criterion={{ kind: 'priceLevel', priceLevel }}
-              style={styles.priceChip}
+              style={[styles.priceChip, isLargeText && styles.widePriceChip]}
               {...filterProps}
             />
           ))}
@@ -74,5 +76,6 @@ export function FilterControls(filterProps: FilterProps): ReactElement {
 
 const styles = StyleSheet.create({
   groups: { gap: SPACING.lg },
-  priceChip: { flexGrow: 1, minWidth: '22%', paddingHorizontal: SPACING.sm },
+  priceChip: { flexGrow: 1, flexBasis: '22%', paddingHorizontal: SPACING.xs },
+  widePriceChip: { flexBasis: '44%' },
 });

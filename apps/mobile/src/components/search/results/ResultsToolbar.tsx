@@ -1,7 +1,7 @@
 import { SORT_ORDERS, type SortOrder } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../../theme';
 import { AppText } from '../../AppText';
 import { SegmentedControl } from '../../controls/SegmentedControl';
@@ -10,7 +10,10 @@ import { Icon } from '../../Icon';
 import { OptionSheet } from '../../sheets/OptionSheet';
 import { useSheet } from '../../sheets/useSheet';
 
-export type ViewMode = 'list' | 'map';
+const MIN_WIDTH_FOR_ICONS = 360;
+
+const VIEW_MODES = ['list', 'map'] as const;
+export type ViewMode = (typeof VIEW_MODES)[number];
 
 interface ResultsToolbarProps {
   resultCount: number;
@@ -31,6 +34,7 @@ export function ResultsToolbar({
 }: ResultsToolbarProps): ReactElement {
   const { t } = useTranslation();
   const sortSheet = useSheet();
+  const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const sortOrders = SORT_ORDERS.filter(order => hasPosition || order !== 'distance');
 
   return (
@@ -47,10 +51,11 @@ export function ResultsToolbar({
         </View>
       </Touchable>
       <SegmentedControl
-        segments={[
-          { value: 'list', label: t('results.views.list'), icon: 'list' },
-          { value: 'map', label: t('results.views.map'), icon: 'map' },
-        ]}
+        segments={VIEW_MODES.map(mode => ({
+          value: mode,
+          label: t(`results.views.${mode}`),
+          icon: hasRoomForIcons ? mode : undefined,
+        }))}
         value={viewMode}
         onChange={onViewModeChange}
         style={styles.viewModes}
@@ -76,5 +81,5 @@ const styles = StyleSheet.create({
   },
   summary: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: SPACING.sm },
   sort: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  viewModes: { minWidth: 148 },
+  viewModes: { minWidth: '40%' },
 });
