@@ -9,9 +9,11 @@ interface LocationState {
   status: LocationStatus;
   /** The last known position. It is kept while a newer one is being read. */
   position?: Coordinates;
+  /** True from opening the system's settings until the next change of `status`. */
+  hasOpenedSettings: boolean;
 }
 
-const initialState: LocationState = { status: 'undetermined' };
+const initialState: LocationState = { status: 'undetermined', hasOpenedSettings: false };
 
 export const locationSlice = createSlice({
   name: 'location',
@@ -19,11 +21,15 @@ export const locationSlice = createSlice({
   reducers: {
     locationStatusChanged(state, { payload: status }: PayloadAction<Exclude<LocationStatus, 'located'>>) {
       state.status = status;
+      state.hasOpenedSettings = false;
       if (status !== 'locating' && status !== 'timedOut') state.position = undefined;
     },
     positionReceived(state, { payload: position }: PayloadAction<Coordinates>) {
       state.status = 'located';
       state.position = position;
+    },
+    locationSettingsOpened(state) {
+      state.hasOpenedSettings = true;
     },
   },
   selectors: {
@@ -35,16 +41,18 @@ export const locationSlice = createSlice({
 });
 
 const { locationStatusChanged, positionReceived } = locationSlice.actions;
+export const { locationSettingsOpened } = locationSlice.actions;
 export const { selectLocationStatus, selectPosition, selectIslandPosition } = locationSlice.selectors;
 
 /** Reads the position if permission is already granted. Never prompts. */
 export function refreshLocation(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { deviceServices }) => {
     const permission = await deviceServices.location.checkPermission();
-    if (selectLocationStatus(getState()) === 'asking') return;
+    const { status, hasOpenedSettings } = getState().location;
+    if (status === 'asking') return;
     if (permission === 'granted') return dispatch(readPosition());
-    // Android reports a refusal only to a request, so a check must not replace `denied`.
-    if (selectLocationStatus(getState()) !== 'denied') dispatch(locationStatusChanged(permission));
+    // Android reports a refusal only to a request, so a check replaces `denied` only after Settings.
+    if (status !== 'denied' || hasOpenedSettings) dispatch(locationStatusChanged(permission));
   };
 }
 

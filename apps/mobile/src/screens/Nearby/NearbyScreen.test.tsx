@@ -46,6 +46,17 @@ it('recovers when the diner returns from Settings with permission granted', asyn
   expect(getListedNames()).toEqual(['Taverna 1']);
 });
 
+it('offers the prompt again when Settings has reset the permission', async () => {
+  const app = await openNearby({ promptAnswer: 'denied' });
+  await pressButton(app, 'Open settings');
+
+  await app.sendToBackground();
+  app.device.location.permission = 'undetermined';
+  await app.bringToForeground();
+
+  expect(screen.getByRole('button', { name: 'Allow location' })).toBeOnTheScreen();
+});
+
 it('explains itself while the permission prompt is open', async () => {
   await openNearby({ requestPermission: () => new Promise(() => undefined) });
 

@@ -8,7 +8,7 @@ import { ResultsSkeleton } from '../../components/search/results/ResultsSkeleton
 import { RegionTiles } from '../../components/RegionTiles';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useSheet } from '../../components/sheets/useSheet';
-import { useDeviceServices } from '../../device/DeviceServicesContext';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestLocation, selectLocationStatus } from '../../store/location.slice';
@@ -16,7 +16,7 @@ import { requestLocation, selectLocationStatus } from '../../store/location.slic
 /** Says why there is no position on Crete, and what to do next. */
 export function PositionPlaceholder(): ReactElement {
   const { t } = useTranslation();
-  const { location } = useDeviceServices();
+  const { openLocationSettings } = useExternalLinks();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectLocationStatus);
   const openRegion = useOpenRegion();
@@ -39,7 +39,7 @@ export function PositionPlaceholder(): ReactElement {
         <EmptyState icon="pin" title={t('results.nearby.denied.title')} message={explanation}>
           <Button
             label={t('results.nearby.openSettings')}
-            onPress={() => void location.openSettings('permission')}
+            onPress={() => openLocationSettings('permission')}
           />
           <ChooseRegionButton />
         </EmptyState>
@@ -51,10 +51,7 @@ export function PositionPlaceholder(): ReactElement {
           title={t('results.nearby.servicesOff.title')}
           message={t('results.nearby.servicesOff.message')}
         >
-          <Button
-            label={t('results.nearby.openSettings')}
-            onPress={() => void location.openSettings('services')}
-          />
+          <Button label={t('results.nearby.openSettings')} onPress={() => openLocationSettings('services')} />
           <Button variant="tinted" label={t('common.retry')} onPress={retryLocation} />
           <ChooseRegionButton />
         </EmptyState>

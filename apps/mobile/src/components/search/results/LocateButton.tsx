@@ -2,7 +2,7 @@ import type { Coordinates } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDeviceServices } from '../../../device/DeviceServicesContext';
+import { useExternalLinks } from '../../../hooks/useExternalLinks';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../../store/hooks';
 import { requestLocation, selectIslandPosition, selectLocationStatus } from '../../../store/location.slice';
 import { createThemedStyles, RADII, SHADOWS, SPACING } from '../../../theme';
@@ -13,7 +13,7 @@ import { useShowToast } from '../../feedback/Toast';
 export function LocateButton({ onLocated }: { onLocated: (position: Coordinates) => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { location } = useDeviceServices();
+  const { openLocationSettings } = useExternalLinks();
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -28,8 +28,7 @@ export function LocateButton({ onLocated }: { onLocated: (position: Coordinates)
 
     const status = selectLocationStatus(store.getState());
     if (status === 'denied' || status === 'servicesOff') {
-      const openSettings = (): void =>
-        void location.openSettings(status === 'denied' ? 'permission' : 'services');
+      const openSettings = (): void => openLocationSettings(status === 'denied' ? 'permission' : 'services');
       const action = { label: t('results.nearby.openSettings'), onPress: openSettings };
       showToast({ message: t(`results.nearby.${status}.title`), action });
     } else {
