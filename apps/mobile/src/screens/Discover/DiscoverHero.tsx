@@ -40,7 +40,7 @@ export function DiscoverHero({ children, onLayout }: Pick<ViewProps, 'children' 
     <View onLayout={onLayout} style={[styles.hero, { paddingTop: insets.top }]}>
       <BackgroundImage source={image} />
       <PhotoScrim edge="top" height={insets.top + 96} opacity={0.6} />
-      {children && <PhotoScrim edge="bottom" height="62%" opacity={0.85} />}
+      {children && <PhotoScrim edge="bottom" height="70%" opacity={0.85} />}
       <View style={styles.header}>
         <AppText role="heading" variant="serifTitle" color="white" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('common.appName')}
@@ -54,7 +54,7 @@ export function DiscoverHero({ children, onLayout }: Pick<ViewProps, 'children' 
 
 const useStyles = createThemedStyles(colors => ({
   hero: {
-    minHeight: 240,
+    minHeight: 168,
     paddingBottom: 18,
     paddingHorizontal: SCREEN_MARGIN,
     backgroundColor: colors.black,

@@ -39,6 +39,27 @@ describe('open restaurants', () => {
 
     expect(screen.getByText('Every kitchen is closed right now')).toBeOnTheScreen();
   });
+
+  it('drops a restaurant that closed while another tab was in front', async () => {
+    const restaurant = buildRestaurant({ hours: buildDailyHours('12:00', '20:01') });
+    const { user, advanceTime } = await renderApp({ restaurants: [restaurant] });
+    await user.press(screen.getByRole('tab', { name: 'Favourites' }));
+    await advanceTime(60_000);
+
+    await user.press(screen.getByRole('tab', { name: 'Discover' }));
+
+    expect(screen.getByText('Every kitchen is closed right now')).toBeOnTheScreen();
+  });
+});
+
+it('promises no open restaurant to a diner who is not on Crete', async () => {
+  const device = createFakeDeviceServices();
+  device.location.permission = 'granted';
+  device.location.positionResult = { kind: 'located', coordinates: { lat: 52.52, lng: 13.4 } };
+
+  await renderApp({ device, restaurants: [buildRestaurant()] });
+
+  expect(screen.getByText('We’ll pick somewhere for your trip')).toBeOnTheScreen();
 });
 
 describe('browsing', () => {

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CatalogPlaceholder } from '../../components/feedback/CatalogPlaceholder';
@@ -26,7 +26,6 @@ import { useShake } from './useShake';
 export function DiscoverScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   const dispatch = useAppDispatch();
   const hasRestaurants = useAppSelector(state => selectRestaurants(state).length > 0);
   const isFirstSync = useAppSelector(({ catalog }) => !catalog.summary && !catalog.syncFailure);
@@ -55,20 +54,10 @@ export function DiscoverScreen(): ReactElement {
       >
         <DiscoverHero onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}>
           {(hasRestaurants || isFirstSync) && (
-            <ShakePrompt isReady={hasRestaurants} onSurprise={showRandomPick} />
+            <ShakePrompt isReady={hasRestaurants} onRandomPick={showRandomPick} />
           )}
         </DiscoverHero>
-        {hasRestaurants ? (
-          <View style={[styles.sections, { paddingBottom: bottomInset + SPACING.xl }]}>
-            <OpenNowSection />
-            <RegionSection />
-            <CuisineSection />
-            <RankingSection />
-            <GlossaryCard />
-          </View>
-        ) : (
-          <CatalogPlaceholder skeleton={<DiscoverSkeleton />} />
-        )}
+        {hasRestaurants ? <DiscoverSections /> : <CatalogPlaceholder skeleton={<DiscoverSkeleton />} />}
       </ScrollView>
       {isPastHero ? (
         <View style={[styles.statusBarBackground, { height: insets.top }]} />
@@ -79,6 +68,22 @@ export function DiscoverScreen(): ReactElement {
     </Screen>
   );
 }
+
+/** Memoised, so that opening the sheet or scrolling past the hero does not render the sections again. */
+const DiscoverSections = memo(function DiscoverSections(): ReactElement {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+
+  return (
+    <View style={[styles.sections, { paddingBottom: bottomInset + SPACING.xl }]}>
+      <OpenNowSection />
+      <RegionSection />
+      <CuisineSection />
+      <RankingSection />
+      <GlossaryCard />
+    </View>
+  );
+});
 
 const useStyles = createThemedStyles(colors => ({
   content: { flexGrow: 1 },

@@ -1,4 +1,5 @@
-import { EMPTY_SEARCH_FILTER, getLikePercentage, type CatalogRestaurant } from '@kerasma/shared';
+import { getLikePercentage, type CatalogRestaurant } from '@kerasma/shared';
+import { createSelector } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,10 +7,9 @@ import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/controls/Touchable';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { Photo } from '../../components/Photo';
-import { useSearchResults } from '../../hooks/useCatalogQuery';
 import { useOpenRestaurant } from '../../hooks/useOpenRestaurant';
 import { useFormatters } from '../../i18n/useFormatters';
-import { selectSyncedVoteCounts } from '../../store/catalog/catalog.selectors';
+import { selectCatalogIndex, selectSyncedVoteCounts } from '../../store/catalog/catalog.selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectVoteCounts } from '../../store/votes.selectors';
 import { RADII, SPACING } from '../../theme';
@@ -17,23 +17,31 @@ import { DiscoverSection } from './DiscoverSection';
 import { useOpenResults } from './useOpenResults';
 
 const RANK_COUNT = 5;
+const MIN_WIDTH_FOR_PHOTO = 340;
+
+const selectMostLikedRestaurants = createSelector(
+  [selectCatalogIndex, selectSyncedVoteCounts],
+  (catalogIndex, voteCountsById) =>
+    catalogIndex
+      .getLikeOrder(voteCountsById)
+      .slice(0, RANK_COUNT)
+      .map(({ restaurant }) => restaurant)
+      .filter(restaurant => voteCountsById[restaurant.id]?.likeCount),
+);
 
 export function RankingSection(): ReactElement | null {
   const { t } = useTranslation();
   const openResults = useOpenResults();
-  const voteCountsById = useAppSelector(selectSyncedVoteCounts);
-  const likedResults = useSearchResults({ filter: EMPTY_SEARCH_FILTER, sort: 'likes' })
-    .slice(0, RANK_COUNT)
-    .filter(({ restaurant }) => voteCountsById[restaurant.id]?.likeCount);
+  const restaurants = useAppSelector(selectMostLikedRestaurants);
 
-  if (likedResults.length === 0) return null;
+  if (restaurants.length === 0) return null;
   return (
     <DiscoverSection
       title={t('discover.ranking')}
       onSeeAll={() => openResults(t('discover.ranking'), {}, 'likes')}
     >
       <RowGroup>
-        {likedResults.map(({ restaurant }, index) => (
+        {restaurants.map((restaurant, index) => (
           <RankedRow key={restaurant.id} rank={index + 1} restaurant={restaurant} />
         ))}
       </RowGroup>
@@ -48,7 +56,7 @@ function RankedRow({ rank, restaurant }: { rank: number; restaurant: CatalogRest
   const voteCounts = useAppSelector(state => selectVoteCounts(state, restaurant.id));
   const percentage = getLikePercentage(voteCounts);
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForPhoto = width / fontScale >= 340;
+  const hasRoomForPhoto = width / fontScale >= MIN_WIDTH_FOR_PHOTO;
 
   return (
     <Touchable onPress={() => openRestaurant(restaurant.id)} style={styles.row}>

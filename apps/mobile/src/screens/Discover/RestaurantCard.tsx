@@ -1,12 +1,13 @@
 import type { SearchResult } from '@kerasma/shared';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/controls/Touchable';
 import { Photo } from '../../components/Photo';
 import { FavouriteButton } from '../../components/restaurant/FavouriteButton';
 import { LikePercentage } from '../../components/restaurant/LikePercentage';
 import { OpenStatusText } from '../../components/restaurant/OpenStatusText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenRestaurant } from '../../hooks/useOpenRestaurant';
 import { joinTextParts } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -22,11 +23,11 @@ export const RestaurantCard = memo(function RestaurantCard({
 }: SearchResult): ReactElement {
   const { formatName, formatCuisineAndPrice, formatDistance, formatLocality } = useFormatters();
   const openRestaurant = useOpenRestaurant();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const location = distanceMeters === undefined ? formatLocality(restaurant) : formatDistance(distanceMeters);
 
   return (
-    <View style={{ width: fontScale > 1.3 ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH }}>
+    <View style={{ width: isLargeText ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH }}>
       <Touchable onPress={() => openRestaurant(restaurant.id)} style={styles.card}>
         <Photo url={restaurant.photoUrls[0]} size="card" style={styles.photo} />
         <View style={styles.titleRow}>

@@ -14,37 +14,44 @@ import { ButtonRow } from '../../components/controls/ButtonRow';
 import { Icon } from '../../components/Icon';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectIslandPosition } from '../../store/location.slice';
+import { selectIslandPosition, selectPosition } from '../../store/location.slice';
+import type { RootState } from '../../store/store';
 import { SPACING } from '../../theme';
 
 const RESTING_DEGREES = 14;
-const ROCKING_DEGREES = [-14, 24, -6, RESTING_DEGREES];
+const KEYFRAME_DEGREES = [-14, 24, -6, RESTING_DEGREES];
+
+function selectSubtitleKey(state: RootState): 'pickNearby' | 'pickForTrip' | 'pickAnywhere' {
+  if (selectIslandPosition(state)) return 'pickNearby';
+  // Away from Crete the pool is empty, so the draw may be a closed restaurant.
+  return selectPosition(state) ? 'pickForTrip' : 'pickAnywhere';
+}
 
 interface ShakePromptProps {
   /** False while the first sync runs. */
   isReady: boolean;
-  onSurprise: () => void;
+  onRandomPick: () => void;
 }
 
-export function ShakePrompt({ isReady, onSurprise }: ShakePromptProps): ReactElement {
+export function ShakePrompt({ isReady, onRandomPick }: ShakePromptProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isShakeEnabled = useAppSelector(state => state.settings.isShakeEnabled);
-  const hasPosition = useAppSelector(state => selectIslandPosition(state) !== undefined);
+  const subtitleKey = useAppSelector(selectSubtitleKey);
 
   return (
     <>
       <View style={styles.prompt}>
-        {isShakeEnabled && <RockingPhone />}
+        {isShakeEnabled && <AnimatedPhoneIcon />}
         <View style={styles.texts}>
           <AppText variant="heading" color="white">
             {t(isShakeEnabled ? 'discover.shakeTitle' : 'discover.shakeOffTitle')}
           </AppText>
-          <AppText color="white">{t(hasPosition ? 'discover.pickNearby' : 'discover.pickAnywhere')}</AppText>
+          <AppText color="white">{t(`discover.${subtitleKey}`)}</AppText>
         </View>
       </View>
       <ButtonRow>
-        <Button icon="shuffle" label={t('discover.surpriseMe')} isBusy={!isReady} onPress={onSurprise} />
+        <Button icon="shuffle" label={t('discover.surpriseMe')} isBusy={!isReady} onPress={onRandomPick} />
         <Button
           icon="locate"
           label={t('discover.nearby')}
@@ -56,13 +63,13 @@ export function ShakePrompt({ isReady, onSurprise }: ShakePromptProps): ReactEle
   );
 }
 
-function RockingPhone(): ReactElement {
+function AnimatedPhoneIcon(): ReactElement {
   const degrees = useSharedValue(RESTING_DEGREES);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
 
   useEffect(() => {
-    const swings = ROCKING_DEGREES.map(target => withTiming(target, { duration: 120 }));
-    degrees.set(withDelay(500, withSequence(...swings)));
+    const keyframes = KEYFRAME_DEGREES.map(target => withTiming(target, { duration: 120 }));
+    degrees.set(withDelay(500, withSequence(...keyframes)));
   }, [degrees]);
 
   return (

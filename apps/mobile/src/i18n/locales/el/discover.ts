@@ -7,6 +7,7 @@ export const discover: Translation<typeof english> = {
   shakeOffTitle: 'Βρείτε τραπέζι',
   pickNearby: 'Θα διαλέξουμε κάτι ανοιχτό κοντά σας',
   pickAnywhere: 'Θα διαλέξουμε κάτι που είναι ανοιχτό',
+  pickForTrip: 'Θα διαλέξουμε κάτι για το ταξίδι σας',
   surpriseMe: 'Στην τύχη',
   nearby: 'Κοντά μου',
   openNearYou: 'Ανοιχτά κοντά σας',

@@ -4,13 +4,13 @@ import type { randomPick as english } from '../en/randomPick';
 export const randomPick: Translation<typeof english> = {
   title: 'Τι λέτε για…',
   shakeAgain: 'Κάτι άλλο',
-  open: 'Άνοιγμα',
+  open: 'Δείτε το',
   distanceAway: 'σε {{distance}}',
   fallback: {
     nothingOpen: {
-      nearby: 'Δεν είναι τίποτα ανοιχτό κοντά σας τώρα',
-      anywhere: 'Δεν είναι τίποτα ανοιχτό τώρα',
-      locked: 'Δεν είναι τίποτα ανοιχτό με αυτές τις επιλογές',
+      nearby: 'Δεν υπάρχει κάτι ανοιχτό κοντά σας τώρα',
+      anywhere: 'Δεν υπάρχει κάτι ανοιχτό τώρα',
+      locked: 'Δεν υπάρχει κάτι ανοιχτό με αυτές τις επιλογές',
     },
     allSeen: {
       nearby: 'Είδατε όλα τα ανοιχτά κοντά σας',

@@ -4,6 +4,7 @@ export const discover = {
   shakeOffTitle: 'Find a table',
   pickNearby: 'We’ll pick somewhere open near you',
   pickAnywhere: 'We’ll pick somewhere that’s open now',
+  pickForTrip: 'We’ll pick somewhere for your trip',
   surpriseMe: 'Surprise me',
   nearby: 'Nearby',
   openNearYou: 'Open near you',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/controls/Touchable';
 import { Banner } from '../../../components/feedback/Banner';
 import { Photo } from '../../../components/Photo';
 import { FavouriteButton } from '../../../components/restaurant/FavouriteButton';
@@ -16,7 +17,12 @@ import { selectPosition } from '../../../store/location.slice';
 import type { RootState } from '../../../store/store';
 import { RADII, SPACING } from '../../../theme';
 
-const PHOTO_SHARE_OF_WINDOW = 0.27;
+// The photo fills what the text leaves of this height, so that the sheet does not resize between draws.
+const WINDOW_HEIGHT_FRACTION = 0.46;
+
+interface RandomPickCardProps extends RandomPick {
+  onPress: () => void;
+}
 
 /** What limited the pool, which the fallback note names. */
 function selectPoolScope(state: RootState): 'locked' | 'nearby' | 'anywhere' {
@@ -24,7 +30,7 @@ function selectPoolScope(state: RootState): 'locked' | 'nearby' | 'anywhere' {
   return selectPosition(state) ? 'nearby' : 'anywhere';
 }
 
-export function RandomPickCard({ restaurant, fallbackReason }: RandomPick): ReactElement {
+export function RandomPickCard({ restaurant, fallbackReason, onPress }: RandomPickCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatName, formatCuisineAndPrice, formatDistance, formatLocality } = useFormatters();
@@ -35,50 +41,46 @@ export function RandomPickCard({ restaurant, fallbackReason }: RandomPick): Reac
   const description = getLocalizedText(language, restaurant.description, restaurant.descriptionGreek);
 
   return (
-    <View aria-live="polite" style={styles.card}>
+    <View aria-live="polite" style={[styles.card, { minHeight: windowHeight * WINDOW_HEIGHT_FRACTION }]}>
       {fallbackReason && (
-        <Banner
-          icon="info"
-          title={t(`randomPick.fallback.${fallbackReason}.${poolScope}`)}
-          style={styles.note}
-        />
+        <Banner icon="info" title={t(`randomPick.fallback.${fallbackReason}.${poolScope}`)} />
       )}
-      <Photo
-        url={restaurant.photoUrls[0]}
-        size="card"
-        style={[styles.photo, { height: windowHeight * PHOTO_SHARE_OF_WINDOW }]}
-      >
+      <View style={styles.body}>
+        <Touchable onPress={onPress} style={styles.button}>
+          <Photo url={restaurant.photoUrls[0]} size="card" style={styles.photo} />
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="serifHeading" numberOfLines={3} style={styles.name}>
+              {formatName(restaurant)}
+            </AppText>
+            <LikePercentage restaurantId={restaurant.id} />
+          </View>
+          <AppText color="textMuted">
+            {joinTextParts([formatCuisineAndPrice(restaurant), formatLocality(restaurant)])}
+          </AppText>
+          <OpenStatusText
+            schedule={restaurant}
+            variant="body"
+            suffix={distance && t('randomPick.distanceAway', { distance })}
+          />
+          {description !== '' && (
+            <AppText variant="serifBody" numberOfLines={2} style={styles.description}>
+              {description}
+            </AppText>
+          )}
+        </Touchable>
         <View style={styles.favourite}>
           <FavouriteButton restaurant={restaurant} variant="onPhoto" diameter={36} />
         </View>
-      </Photo>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="serifHeading" style={styles.name}>
-          {formatName(restaurant)}
-        </AppText>
-        <LikePercentage restaurantId={restaurant.id} />
       </View>
-      <AppText color="textMuted">
-        {joinTextParts([formatCuisineAndPrice(restaurant), formatLocality(restaurant)])}
-      </AppText>
-      <OpenStatusText
-        schedule={restaurant}
-        variant="body"
-        suffix={distance && t('randomPick.distanceAway', { distance })}
-      />
-      {description !== '' && (
-        <AppText variant="serifBody" numberOfLines={2} style={styles.description}>
-          {description}
-        </AppText>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2 },
-  note: { marginBottom: SPACING.sm },
-  photo: { marginBottom: SPACING.md, borderRadius: RADII.card },
+  card: { gap: SPACING.sm },
+  body: { flexGrow: 1 },
+  button: { flexGrow: 1, gap: 2 },
+  photo: { flexGrow: 1, minHeight: 96, marginBottom: SPACING.md, borderRadius: RADII.card },
   favourite: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   name: { flex: 1 },

@@ -19,6 +19,10 @@ export function RandomPickSheet({ controller }: { controller: SheetController })
   const current = useAppSelector(state => state.randomPick.current);
   const restaurant = useAppSelector(state => current && selectRestaurant(state, current.restaurantId));
 
+  function openDetails(restaurantId: string): void {
+    controller.closeThen(() => openRestaurant(restaurantId));
+  }
+
   const actions = restaurant ? (
     <ButtonRow>
       <Button
@@ -27,10 +31,7 @@ export function RandomPickSheet({ controller }: { controller: SheetController })
         variant="tinted"
         onPress={() => dispatch(drawRestaurant())}
       />
-      <Button
-        label={t('randomPick.open')}
-        onPress={() => controller.closeThen(() => openRestaurant(restaurant.id))}
-      />
+      <Button label={t('randomPick.open')} onPress={() => openDetails(restaurant.id)} />
     </ButtonRow>
   ) : (
     <Button
@@ -43,7 +44,11 @@ export function RandomPickSheet({ controller }: { controller: SheetController })
   return (
     <Sheet controller={controller} title={t('randomPick.title')} footer={actions}>
       {restaurant ? (
-        <RandomPickCard restaurant={restaurant} fallbackReason={current?.fallbackReason} />
+        <RandomPickCard
+          restaurant={restaurant}
+          fallbackReason={current?.fallbackReason}
+          onPress={() => openDetails(restaurant.id)}
+        />
       ) : (
         <Banner
           icon="lock"
