@@ -1,4 +1,5 @@
 import { queryCatalog, type CatalogQuery, type SearchResult } from '@kerasma/shared';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useLanguage } from '../i18n/useLanguage';
 import { selectCatalogIndex, selectSyncedVoteCounts } from '../store/catalog/catalog.selectors';
@@ -11,7 +12,9 @@ export type QueryOptions = Pick<CatalogQuery, 'filter' | 'sort' | 'radiusMeters'
 
 /** Completes `options` with the current time, position, language and vote counts. */
 export function useCatalogQuery({ filter, sort, radiusMeters }: QueryOptions): CatalogQuery {
-  const nowMs = useAppSelector(selectNowMs);
+  const isFocused = useIsFocused();
+  // A hidden screen keeps its last `nowMs`, so that it does not query the catalog each minute.
+  const nowMs = useAppSelector(selectNowMs, (previous, next) => !isFocused || previous === next);
   const origin = useAppSelector(selectIslandPosition);
   const voteCountsById = useAppSelector(selectSyncedVoteCounts);
   const language = useLanguage();

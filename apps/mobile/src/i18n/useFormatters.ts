@@ -1,5 +1,6 @@
 import type { Language } from '@kerasma/shared';
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
+import { I18nContext } from 'react-i18next';
 import { createFormatters, type Formatters } from './formatters';
 import { useLanguage } from './useLanguage';
 
@@ -7,7 +8,7 @@ import { useLanguage } from './useLanguage';
 const formattersByLanguage: Partial<Record<Language, Formatters>> = {};
 
 export function useFormatters(): Formatters {
-  const { i18n } = useTranslation();
+  const { i18n } = use(I18nContext);
   const language = useLanguage();
   return (formattersByLanguage[language] ??= createFormatters(language, i18n.getFixedT(language)));
 }

@@ -1,20 +1,13 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 
-// FlashList would otherwise follow the top row to its index in the new results.
-const NO_SCROLL_ANCHORING = { disabled: true };
-
-interface ScrollResetProps<T> extends Pick<FlashListProps<T>, 'maintainVisibleContentPosition'> {
-  ref: RefObject<FlashListRef<T> | null>;
-}
-
-/** Returns props that scroll a FlashList to its top whenever `query` changes. */
-export function useScrollReset<T>(query: unknown): ScrollResetProps<T> {
-  const ref = useRef<FlashListRef<T>>(null);
+/** Returns a ref that scrolls a List to its top whenever `query` changes. */
+export function useScrollReset<Item>(query: unknown): RefObject<FlashListRef<Item> | null> {
+  const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
-    ref.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  return { ref, maintainVisibleContentPosition: NO_SCROLL_ANCHORING };
+  return listRef;
 }

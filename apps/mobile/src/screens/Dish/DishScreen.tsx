@@ -1,11 +1,11 @@
 import { EMPTY_SEARCH_FILTER, GLOSSARY, groupRestaurantsByGlossaryEntry } from '@kerasma/shared';
 import { createSelector } from '@reduxjs/toolkit';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { ListDivider } from '../../components/layout/Divider';
+import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { RestaurantRow } from '../../components/restaurant/RestaurantRow';
@@ -36,7 +36,7 @@ export function DishScreen({ route: { params } }: ScreenProps<'Dish'>): ReactEle
   return (
     <Screen>
       <ScreenHeader title={t('glossary.title')} />
-      <FlashList
+      <List
         data={results}
         keyExtractor={result => result.restaurant.id}
         renderItem={({ item }) => (

@@ -12,7 +12,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useAppNavigation } from '../../navigation/routes';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
 
-interface GlossaryGroupProps {
+export interface GlossaryGroupProps {
   category: GlossaryCategory;
   entries: GlossaryEntry[];
 }

@@ -1,16 +1,17 @@
 import { filterByText, GLOSSARY, GLOSSARY_CATEGORIES, type GlossaryEntry } from '@kerasma/shared';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
+import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useScrollReset } from '../../components/search/useScrollReset';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
-import { GlossaryGroup } from './GlossaryGroup';
+import { GlossaryGroup, type GlossaryGroupProps } from './GlossaryGroup';
 
 function getSearchTexts(entry: GlossaryEntry): string[] {
   return [entry.name, entry.nameGreek, ...entry.aliases, entry.description, entry.descriptionGreek];
@@ -21,6 +22,7 @@ export function GlossaryScreen(): ReactElement {
   const bottomInset = useBottomInset();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const listRef = useScrollReset<GlossaryGroupProps>(deferredQuery);
 
   const groups = useMemo(() => {
     const matches = filterByText(GLOSSARY, deferredQuery, getSearchTexts);
@@ -37,13 +39,11 @@ export function GlossaryScreen(): ReactElement {
         <SearchField value={query} placeholder={t('glossary.searchPlaceholder')} onChangeText={setQuery} />
       </View>
       {groups.length > 0 ? (
-        <FlashList
+        <List
+          ref={listRef}
           data={groups}
           keyExtractor={group => group.category}
           renderItem={({ item }) => <GlossaryGroup {...item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom: bottomInset }}
         />
       ) : (

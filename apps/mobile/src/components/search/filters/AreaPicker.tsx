@@ -1,5 +1,4 @@
 import { createTextFilter, listAreas, type AreaSummary, type SearchFilter } from '@kerasma/shared';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,6 +10,7 @@ import { ListRow } from '../../controls/ListRow';
 import { SearchField } from '../../forms/SearchField';
 import { Icon } from '../../Icon';
 import { Divider } from '../../layout/Divider';
+import { List } from '../../layout/List';
 import { useScrollReset } from '../useScrollReset';
 import { useSearchLabels } from '../useSearchLabels';
 
@@ -48,22 +48,22 @@ const AreaList = memo(function AreaList({
 }: AreaPickerProps & { query: string }): ReactElement {
   const { t } = useTranslation();
   const { formatArea, formatAreaDetails } = useSearchLabels();
-  const scrollResetProps = useScrollReset<AreaSummary>(query);
+  const listRef = useScrollReset<AreaSummary>(query);
   const catalogIndex = useAppSelector(selectCatalogIndex);
+  const allAreas = useMemo(() => listAreas(catalogIndex, filter.regions), [catalogIndex, filter.regions]);
+  // Indexing waits for the first keystroke, because it would delay the sheet's opening.
+  const hasQuery = query !== '';
   const findAreas = useMemo(
-    () =>
-      createTextFilter(listAreas(catalogIndex, filter.regions), ({ area, areaGreek }) => [area, areaGreek]),
-    [catalogIndex, filter.regions],
+    () => (hasQuery ? createTextFilter(allAreas, ({ area, areaGreek }) => [area, areaGreek]) : undefined),
+    [allAreas, hasQuery],
   );
-  const areas = useMemo(() => findAreas(query), [findAreas, query]);
+  const areas = useMemo(() => findAreas?.(query) ?? allAreas, [findAreas, query, allAreas]);
 
   return (
-    <FlashList
-      {...scrollResetProps}
+    <List
+      ref={listRef}
       data={areas}
       keyExtractor={({ region, area }) => `${region}/${area}`}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.margins}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={

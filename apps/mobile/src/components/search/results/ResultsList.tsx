@@ -1,11 +1,12 @@
 import type { IslandTime, SearchResult } from '@kerasma/shared';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import type { QueryOptions } from '../../../hooks/useCatalogQuery';
 import { useOpenRestaurant } from '../../../hooks/useOpenRestaurant';
 import { useCatalogRefresh } from '../../../hooks/usePullToRefresh';
 import { ListDivider } from '../../layout/Divider';
+import { List } from '../../layout/List';
 import { useScrollReset } from '../useScrollReset';
 import { ResultRow } from './ResultRow';
 import { ResultsNotices } from './ResultsNotices';
@@ -22,7 +23,7 @@ function getResultKey(result: SearchResult): string {
 }
 
 export function ResultsList({ query, results, statusTime }: ResultsListProps): ReactElement {
-  const scrollResetProps = useScrollReset<SearchResult>(query);
+  const listRef = useScrollReset<SearchResult>(query);
   const paddingBottom = useBottomInset();
   const refreshProps = useCatalogRefresh();
   const openRestaurant = useOpenRestaurant();
@@ -32,14 +33,14 @@ export function ResultsList({ query, results, statusTime }: ResultsListProps): R
   );
 
   return (
-    <FlashList
+    <List
+      ref={listRef}
       data={results}
       keyExtractor={getResultKey}
       renderItem={renderRow}
       ItemSeparatorComponent={ListDivider}
       ListHeaderComponent={<ResultsNotices statusTime={statusTime} />}
       contentContainerStyle={{ paddingBottom }}
-      {...scrollResetProps}
       {...refreshProps}
     />
   );
