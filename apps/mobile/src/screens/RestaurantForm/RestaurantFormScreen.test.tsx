@@ -178,6 +178,20 @@ describe('unsaved work', () => {
     expect(getInput('Name')).toHaveDisplayValue('Typed later');
   });
 
+  it('is cleared by a save that finishes after the form has closed', async () => {
+    const { server, pressControl, fillInput, advanceTime } = await renderForm(buildDraft());
+    server.setFault('PUT /editor/restaurants/:id', { delayMs: 8000 });
+    await fillInput('Phone', '28210 12345');
+    await pressControl('Save draft');
+    await pressControl('Back');
+    await pressControl('Keep for later');
+    expect(screen.getByText('Kept for later')).toBeOnTheScreen();
+
+    await advanceTime(8000);
+
+    expect(screen.queryByText('Kept for later')).not.toBeOnTheScreen();
+  });
+
   it('is shown in the preview', async () => {
     const { pressControl, fillInput } = await renderForm();
     await fillInput('Name', 'Kyra Maria');

@@ -108,7 +108,7 @@ function reconcileDraft(restaurantId: string): AppThunk<Promise<EditConflict | u
 
 function sendContent(restaurantId: string, content: RestaurantContent): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { savedVersion } = getDraft(getState(), restaurantId);
+    const { savedVersion, values: sentValues } = getDraft(getState(), restaurantId);
     const body = { ...content, id: restaurantId };
     dispatch(editorDraftUpdated({ restaurantId, unconfirmedValues: toFormValues(content) }));
 
@@ -117,10 +117,14 @@ function sendContent(restaurantId: string, content: RestaurantContent): AppThunk
           endpoints.updateRestaurant.initiate({ ...body, rowVersion: savedVersion.rowVersion }, UNTRACKED),
         )
       : dispatch(endpoints.createRestaurant.initiate(body, UNTRACKED));
-    const restaurant = await request.unwrap();
+    const storedVersion = toSavedVersion(await request.unwrap());
 
-    dispatch(rebaseDraft(restaurantId, toSavedVersion(restaurant)));
-    if (restaurant.status === 'published') void dispatch(syncCatalog());
+    // If the form closed during the request, a typed `1200` would stay as an unsaved change to the stored `12:00`.
+    if (dequal(selectEditorDraft(getState(), restaurantId)?.values, sentValues)) {
+      dispatch(editorDraftUpdated({ restaurantId, values: storedVersion.values }));
+    }
+    dispatch(rebaseDraft(restaurantId, storedVersion));
+    if (storedVersion.status === 'published') void dispatch(syncCatalog());
   };
 }
 
