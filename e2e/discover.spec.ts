@@ -1,3 +1,4 @@
+import { clickInSheet } from './support/clickInSheet';
 import { expect, test } from './support/fixtures';
 
 test('shakes for an open restaurant, opens it and gets directions', async ({ phone, page, t }) => {
@@ -7,7 +8,7 @@ test('shakes for an open restaurant, opens it and gets directions', async ({ pho
   await phone.shake();
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByText(/ away$/)).toBeVisible();
-  await sheet.getByRole('button', { name: t('randomPick.open'), exact: true }).click();
+  await clickInSheet(sheet.getByRole('button', { name: t('randomPick.open'), exact: true }));
   await page
     .getByRole('button', { name: t('restaurant.directions'), exact: true })
     .first()

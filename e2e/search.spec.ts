@@ -1,23 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { clickInSheet } from './support/clickInSheet';
 import { expect, test } from './support/fixtures';
-
-async function openSearch(page: Page) {
-  await page.getByRole('tab', { name: 'Search' }).click();
-}
+import { openTab } from './support/locators';
 
 async function showResults(page: Page) {
   await page.getByRole('button', { name: /^Show results/ }).click();
-}
-
-/** A sheet slides by script, and a dropped frame makes Playwright take a moving target for a stable one. */
-async function clickInSheet(target: Locator) {
-  await expect(async () => {
-    const box = await target.boundingBox();
-    await expect(target).toBeInViewport({ ratio: 1 });
-    await target.hover();
-    expect(await target.boundingBox()).toEqual(box);
-  }).toPass();
-  await target.click();
 }
 
 /** Counts a pin as one restaurant and a cluster as the number on its bubble. */
@@ -30,26 +17,26 @@ test('acceptance check 6: the list and the map agree with the API', async ({ pho
   const response = await api.request.get('/restaurants?regions=chania&priceLevels=2');
   const { total } = await response.json();
   await phone.launch();
-  await openSearch(page);
+  await openTab(page, 'Search');
 
   await page.getByTestId('region-chania').click({ position: { x: 35, y: 50 } });
   await page.getByRole('checkbox', { name: /^€€,/ }).click();
   await showResults(page);
   await expect(page.getByText(`${total} restaurants`)).toBeVisible();
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Map');
 
   await expect.poll(() => countMappedRestaurants(page)).toBe(total);
 });
 
 test('finds a dish typed in Greeklish after a restart without signal', async ({ phone, page }) => {
   await phone.launch();
-  await openSearch(page);
+  await openTab(page, 'Search');
   await page.getByRole('searchbox').pressSequentially('htapodi');
   await expect(page.getByRole('button', { name: /^Grilled octopus/ })).toBeVisible();
 
   await phone.setOffline(true);
   await phone.restart();
-  await openSearch(page);
+  await openTab(page, 'Search');
   await showResults(page);
 
   await expect(page.getByRole('alert').getByText('You’re offline').filter({ visible: true })).toBeVisible();
@@ -66,7 +53,7 @@ test('focuses the text field from the search button of Discover', async ({ phone
 
 test('picks an area and a time from the filter sheet of Results', async ({ phone, page }) => {
   await phone.launch({ time: '2027-01-15T13:00:00+02:00' });
-  await openSearch(page);
+  await openTab(page, 'Search');
   await showResults(page);
   await page.getByRole('button', { name: 'Filters' }).click();
   const sheet = page.getByRole('dialog');
@@ -74,6 +61,7 @@ test('picks an area and a time from the filter sheet of Results', async ({ phone
   await clickInSheet(sheet.getByRole('button', { name: /^Area/ }));
   await page.getByPlaceholder('Town, village or beach').fill('θερισο');
   await clickInSheet(page.getByRole('radio', { name: /^Theriso/ }));
+  await expect(page.getByPlaceholder('Town, village or beach')).toBeHidden();
   await sheet.getByRole('button', { name: 'Pick a time' }).click();
   await clickInSheet(page.getByRole('button', { name: /^Date/ }));
   await page.getByTestId('date-time-picker').fill('2027-05-15');
@@ -89,7 +77,7 @@ test('goes from Nearby through a pin to directions', async ({ phone, page }) => 
   await phone.launch({ position: 'Heraklion' });
 
   await page.getByRole('button', { name: 'Nearby', exact: true }).click();
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Map');
   await page.getByTestId('map').getByRole('button', { name: /, / }).first().click();
   await clickInSheet(page.getByRole('button', { name: 'Directions' }));
 

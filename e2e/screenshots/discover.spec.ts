@@ -1,3 +1,4 @@
+import { clickInSheet } from '../support/clickInSheet';
 import { expect, test } from './fixtures';
 
 test('discover', async ({ phone, page, t, capture }) => {
@@ -83,4 +84,16 @@ test('glossary', async ({ phone, page, t, language, capture }) => {
   await page.getByRole('searchbox').fill('sushi roll');
   await expect(page.getByText(t('glossary.noMatch.title'))).toBeVisible();
   await capture('glossary-no-match');
+});
+
+test('recovery', async ({ phone, page, t, capture }) => {
+  await phone.launch();
+  await page.getByRole('button', { name: new RegExp(`^${t('regions.lasithi')}`) }).click();
+  // Sorting by name constructs a collator while rendering.
+  await page.evaluate(() => Reflect.deleteProperty(Intl, 'Collator'));
+  await page.getByRole('button', { name: t('results.sorts.relevance') }).click();
+  await clickInSheet(page.getByRole('radio', { name: t('results.sorts.name') }));
+  await expect(page.getByText(t('common.recovery.title'))).toBeVisible();
+  await capture('discover-recovery');
+  phone.pageErrors.length = 0;
 });

@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
+import { clickInSheet } from '../support/clickInSheet';
+import { getButton, openTab } from '../support/locators';
 import { expect, test } from './fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getChip(page: Page, name: string | RegExp) {
   return page.getByRole('checkbox', { name, exact: true });
@@ -16,7 +14,7 @@ async function closeSheet(page: Page, closeLabel: string) {
 
 test('search', async ({ phone, page, t, capture }) => {
   await phone.launch();
-  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await openTab(page, t('common.tabs.search'));
   await getChip(page, t('regions.chania')).click();
   await getChip(page, /^€€,/).click();
   await getChip(page, t('search.openNow')).click();
@@ -57,7 +55,7 @@ test('search', async ({ phone, page, t, capture }) => {
 
 test('results', async ({ phone, page, t, capture }) => {
   await phone.launch({ hasRequestedPermission: true });
-  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await openTab(page, t('common.tabs.search'));
   await getChip(page, t('regions.chania')).click();
   await page.getByRole('button', { name: t('search.showResults') }).click();
   await capture('search-results-list');
@@ -66,7 +64,7 @@ test('results', async ({ phone, page, t, capture }) => {
   await capture('search-results-sort');
   await closeSheet(page, t('common.close'));
 
-  await page.getByRole('tab', { name: t('results.views.map') }).click();
+  await openTab(page, t('results.views.map'));
   await capture('search-results-map');
   await page.getByTestId('map').getByRole('button', { name: /, / }).first().click();
   await capture('search-results-preview');
@@ -84,10 +82,10 @@ test('results', async ({ phone, page, t, capture }) => {
 test('restaurants at one point', async ({ phone, page, api, t, capture }) => {
   await api.pool.query("UPDATE restaurants SET lat = 35.19, lng = 25.72 WHERE region = 'lasithi'");
   await phone.launch();
-  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await openTab(page, t('common.tabs.search'));
   await getChip(page, t('regions.lasithi')).click();
   await page.getByRole('button', { name: t('search.showResults') }).click();
-  await page.getByRole('tab', { name: t('results.views.map') }).click();
+  await openTab(page, t('results.views.map'));
   await page.getByTestId('map').getByRole('button', { name: /\d/ }).click();
   await expect(getButton(page, t('common.close'))).toBeVisible();
   await capture('search-results-cluster-members');
@@ -120,10 +118,27 @@ test('nearby', async ({ phone, page, t, capture }) => {
   await capture('search-nearby-list');
 });
 
+test('planning for May from abroad', async ({ phone, page, t, capture }) => {
+  await phone.launch({
+    position: 'offIsland',
+    hasRequestedPermission: true,
+    time: '2027-01-15T19:00:00+01:00',
+  });
+  await openTab(page, t('common.tabs.search'));
+  await getButton(page, t('search.time.title')).click();
+  await clickInSheet(page.getByRole('button', { name: `${t('search.time.date')}:` }));
+  await page.getByTestId('date-time-picker').fill('2027-05-15');
+  await getButton(page, t('common.done')).click();
+  await getButton(page, t('search.time.apply')).click();
+  await page.getByRole('button', { name: t('search.showResults') }).click();
+  await expect(page.getByText(t('results.pickedTime.message'))).toBeVisible();
+  await capture('search-results-may');
+});
+
 test('search before the guide has arrived', async ({ phone, page, t, capture }) => {
   await page.route(/\/api\/catalog/, () => undefined);
   await phone.launch();
-  await page.getByRole('tab', { name: t('common.tabs.search') }).click();
+  await openTab(page, t('common.tabs.search'));
   await capture('search-loading');
 });
 
