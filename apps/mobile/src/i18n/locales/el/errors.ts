@@ -17,7 +17,7 @@ export const errors: Translation<typeof english> = {
     badRequest: 'Ο οδηγός δεν μπόρεσε να το διαβάσει. Ίσως χρειάζεται ενημέρωση η εφαρμογή.',
     validationFailed: 'Κάποια στοιχεία χρειάζονται διόρθωση.',
     notFound: 'Δεν υπάρχει πια στον οδηγό.',
-    unauthorized: 'Συνδεθείτε ξανά.',
+    unauthorized: 'Η σύνδεσή σας είχε λήξει. Δοκιμάστε ξανά.',
     invalidCredentials: 'Λάθος email ή κωδικός.',
     forbidden: 'Αυτό δεν γίνεται από αυτό το κινητό.',
     authorBlocked: 'Η σύνταξη του οδηγού απενεργοποίησε τις δημοσιεύσεις από αυτό το κινητό.',

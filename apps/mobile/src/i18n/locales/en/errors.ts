@@ -16,7 +16,7 @@ export const errors = {
     badRequest: 'The guide couldn’t read that. Updating the app may help.',
     validationFailed: 'Some details need fixing.',
     notFound: 'This is no longer in the guide.',
-    unauthorized: 'Please sign in again.',
+    unauthorized: 'Your session had ended. Try again.',
     invalidCredentials: 'The email or password is wrong.',
     forbidden: 'That can’t be done from this phone.',
     authorBlocked: 'The guide’s editors have turned off posting from this phone.',
