@@ -1,20 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
+import { clickInSheet } from './support/clickInSheet';
 import { expect, test } from './support/fixtures';
+import { getButton, getInput, openTab } from './support/locators';
+import { pickCsvFile, pickFiles } from './support/pickers';
 import { signIn, submitCredentials } from './support/signIn';
-import { pickCsvFile } from './support/spreadsheets';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 test('acceptance check 11: an accepted suggestion becomes a draft, and its diner sees "Accepted"', async ({
   phone,
@@ -29,8 +17,8 @@ test('acceptance check 11: an accepted suggestion becomes a draft, and its diner
   await secondPhone.launch();
   await openTab(dinerPage, t('common.tabs.more'));
   await getButton(dinerPage, t('suggestions.form.title')).click();
-  await getField(dinerPage, t('suggestions.form.name')).fill('To Steki tou Manoli');
-  await getField(dinerPage, t('suggestions.form.town')).fill('Vamos');
+  await getInput(dinerPage, t('suggestions.form.name')).fill('To Steki tou Manoli');
+  await getInput(dinerPage, t('suggestions.form.town')).fill('Vamos');
   await getButton(dinerPage, t('suggestions.form.send')).click();
   await expect(dinerPage.getByText(t('suggestions.form.sent'))).toBeVisible();
 
@@ -39,7 +27,7 @@ test('acceptance check 11: an accepted suggestion becomes a draft, and its diner
   await openTab(page, t('editor.sections.suggestions'));
   await getButton(page, t('editor.suggestions.accept')).click();
 
-  await expect(getField(page, t('restaurantForm.fields.name'))).toHaveValue('To Steki tou Manoli');
+  await expect(getInput(page, t('restaurantForm.fields.name'))).toHaveValue('To Steki tou Manoli');
   await getButton(page, t('common.back')).click();
   await openTab(page, t('editor.sections.restaurants'));
   await expect(page.getByRole('button', { name: 'To Steki tou Manoli' })).toContainText(
@@ -62,7 +50,7 @@ test('saves a form after signing in again when the session has ended', async ({
   await phone.launch();
   await signIn(page, t, editor);
   await getButton(page, t('editor.addRestaurant')).click();
-  await getField(page, t('restaurantForm.fields.name')).fill('To Steki tou Manoli');
+  await getInput(page, t('restaurantForm.fields.name')).fill('To Steki tou Manoli');
   await api.pool.query('DELETE FROM editor_sessions');
 
   await getButton(page, t('restaurantForm.saveDraft')).click();
@@ -80,8 +68,8 @@ test('removes a flagged review and blocks its author', async ({ phone, page, edi
   await signIn(page, t, editor);
   await openTab(page, t('editor.sections.flagged'));
 
-  await getButton(page, t('common.remove')).first().click();
-  await page.getByRole('button', { name: t('editor.flagged.removeAndBlock') }).click();
+  await getButton(page, t('common.remove')).last().click();
+  await clickInSheet(page.getByRole('button', { name: t('editor.flagged.removeAndBlock') }));
 
   await expect(page.getByText('The owner is a crook')).toHaveCount(0);
   await openTab(page, t('common.tabs.more'));
@@ -105,14 +93,29 @@ test('imports a CSV file and lists its drafts', async ({ phone, page, editor, t 
   );
 });
 
-test('finds nothing to import in its own export', async ({ phone, page, editor, t }) => {
-  await phone.launch();
-  await signIn(page, t, editor);
-  await getButton(page, t('editor.spreadsheet.title')).click();
-  const download = page.waitForEvent('download');
-  await getButton(page, t('editor.spreadsheet.formats.csv')).click();
+for (const format of ['xlsx', 'csv']) {
+  test(`imports its own ${format} export, restoring the one value that changed since`, async ({
+    phone,
+    page,
+    api,
+    editor,
+    t,
+  }) => {
+    const { id, area } = await api.findRestaurant('Tria Kymata');
+    await phone.launch();
+    await signIn(page, t, editor);
+    await getButton(page, t('editor.spreadsheet.title')).click();
+    const downloadEvent = page.waitForEvent('download');
+    await getButton(page, t(`editor.spreadsheet.formats.${format}`)).click();
+    const download = await downloadEvent;
+    const exportPath = test.info().outputPath(download.suggestedFilename());
+    await download.saveAs(exportPath);
+    await api.pool.query("UPDATE restaurants SET area = 'Halepa' WHERE id = $1", [id]);
 
-  await pickCsvFile(page, t('editor.spreadsheet.chooseFile'), await readFile(await (await download).path()));
+    await pickFiles(page, t('editor.spreadsheet.chooseFile'), exportPath);
+    await getButton(page, t('editor.spreadsheet.import', { count: 1 })).click();
 
-  await expect(page.getByText(t('editor.spreadsheet.stages.noChanges.title'))).toBeVisible();
-});
+    await expect(page.getByText(t('editor.spreadsheet.stages.imported.title'))).toBeVisible();
+    expect(await api.findRestaurant('Tria Kymata')).toMatchObject({ area });
+  });
+}

@@ -1,52 +1,41 @@
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
+import { clickInSheet } from './support/clickInSheet';
 import { expect, test } from './support/fixtures';
+import { getButton, getInput, openTab } from './support/locators';
+import { pickFiles } from './support/pickers';
 import { signIn } from './support/signIn';
 
 const PHOTO_PATH = fileURLToPath(new URL('../dev/sampleGuide/images/meze-table.jpg', import.meta.url));
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getInput(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-async function selectTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
-
-async function addPhoto(page: Page, file: Parameters<Page['setInputFiles']>[1]) {
-  await selectTab(page, 'Photos');
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Add photos').click();
-  await (await chooser).setFiles(file);
+async function addPhoto(page: Page, file: Parameters<typeof pickFiles>[2]) {
+  await openTab(page, 'Photos');
+  await pickFiles(page, 'Add photos', file);
 }
 
 async function completeDraft(page: Page) {
   await page.getByRole('radio', { name: 'Moderate' }).click();
 
-  await selectTab(page, 'Location');
+  await openTab(page, 'Location');
   await page.getByRole('radio', { name: 'Heraklion' }).click();
   await getInput(page, 'Coordinates').fill('35,2361, 25,1597');
 
   await addPhoto(page, PHOTO_PATH);
 
-  await selectTab(page, 'Hours');
+  await openTab(page, 'Hours');
   await getButton(page, 'Add hours: Monday').click();
   await getInput(page, 'Monday, period 1, opens').fill('1200');
   await getInput(page, 'Monday, period 1, closes').fill('23.30');
   await getButton(page, 'Copy to other days: Monday').click();
-  await getButton(page, 'Copy to 6 days').click();
+  await clickInSheet(getButton(page, 'Copy to 6 days'));
 
-  await selectTab(page, 'Menu');
+  await openTab(page, 'Menu');
   await getButton(page, 'Add dish').click();
   await getInput(page, 'Dish name').fill('Mizithra pies');
   await getInput(page, 'Price in euros').fill('6,50');
-  await getButton(page, 'Done').click();
+  await clickInSheet(getButton(page, 'Done'));
 
-  await selectTab(page, 'Photos');
+  await openTab(page, 'Photos');
   await expect(getButton(page, 'Photo 1 · Cover')).toBeVisible();
 }
 
@@ -60,15 +49,15 @@ test('takes a suggestion into the guide, and out of it again', async ({
   const dinerPage = secondPhone.page;
   await phone.launch();
   await signIn(page, t, editor);
-  await selectTab(page, 'Suggestions');
-  await getButton(page, 'Accept').last().click();
+  await openTab(page, 'Suggestions');
+  await getButton(page, 'Accept').first().click();
   await expect(getInput(page, 'Name')).toHaveValue('Kokkini Karekla');
   await completeDraft(page);
   await getButton(page, 'Publish').click();
   await expect(getButton(page, 'Unpublish')).toBeVisible();
 
   await secondPhone.launch();
-  await selectTab(dinerPage, 'Search');
+  await openTab(dinerPage, 'Search');
   await dinerPage.getByRole('searchbox').fill('kokkini karekla');
   await dinerPage.getByRole('button', { name: /^Kokkini Karekla/ }).click();
   await expect(dinerPage.getByText('until 23:30').filter({ visible: true })).toBeVisible();
@@ -77,12 +66,50 @@ test('takes a suggestion into the guide, and out of it again', async ({
   await getButton(dinerPage, 'Back').click();
 
   await getButton(page, 'Unpublish').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Unpublish' }).click();
+  await clickInSheet(page.getByRole('dialog').getByRole('button', { name: 'Unpublish' }));
   await expect(getButton(page, 'Publish')).toBeVisible();
 
   await secondPhone.returnToForeground();
-  await selectTab(dinerPage, 'Favourites');
+  await openTab(dinerPage, 'Favourites');
   await expect(dinerPage.getByText('No longer listed')).toBeVisible();
+});
+
+test('publishes the work of two editors on one new restaurant', async ({
+  phone,
+  secondPhone,
+  page,
+  t,
+  api,
+  editor,
+}) => {
+  const otherPage = secondPhone.page;
+  await phone.launch();
+  await signIn(page, t, editor);
+  await getButton(page, 'Add a restaurant').click();
+  await getInput(page, 'Name').fill('Dyo Karekles');
+  await page.getByRole('checkbox', { name: 'Cretan' }).click();
+  await getButton(page, 'Save draft').click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+
+  await secondPhone.launch();
+  await signIn(otherPage, t, editor);
+  await getButton(otherPage, /^Dyo Karekles/).click();
+  await getInput(otherPage, 'Phone').fill('28210 12345');
+  await otherPage.getByRole('radio', { name: 'Upmarket' }).click();
+  await getButton(otherPage, 'Save draft').click();
+  await expect(otherPage.getByText('Saved', { exact: true })).toBeVisible();
+
+  await completeDraft(page);
+  await getButton(page, 'Publish').click();
+  await clickInSheet(page.getByRole('radio', { name: /^Theirs/ }));
+  await getButton(page, 'Combine and publish').click();
+
+  await expect(getButton(page, 'Unpublish')).toBeVisible();
+  expect(await api.findRestaurant('Dyo Karekles')).toMatchObject({
+    phone: '+302821012345',
+    priceLevel: 3,
+    region: 'heraklion',
+  });
 });
 
 test('creates one draft when the response to the first save is lost', async ({
@@ -134,7 +161,7 @@ test('scrolls to an invalid field on another tab', async ({ phone, page, t, edit
   await getButton(page, t('editor.addRestaurant')).click();
   await getInput(page, 'Name').fill('Kyra Maria');
   await getInput(page, 'Email').fill('maria@');
-  await selectTab(page, 'Hours');
+  await openTab(page, 'Hours');
 
   await getButton(page, 'Save draft').click();
 

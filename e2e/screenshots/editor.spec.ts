@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import { clickInSheet } from '../support/clickInSheet';
+import { getButton, getInput, openTab } from '../support/locators';
+import { pickCsvFile } from '../support/pickers';
 import { openSignIn, signIn, submitCredentials } from '../support/signIn';
-import { pickCsvFile } from '../support/spreadsheets';
 import { expect, test } from './fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function openSection(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 test('sign-in', async ({ phone, page, api, editor, t, capture }) => {
   await phone.launch();
@@ -64,14 +57,22 @@ test('unsaved work', async ({ phone, page, editor, t, capture }) => {
   await phone.launch();
   await signIn(page, t, editor);
   const firstRow = page.getByTestId('editor-restaurants').getByRole('button').first();
-  for (const button of [firstRow, getButton(page, t('editor.addRestaurant'))]) {
+  const buttonsByName = {
+    'Alykes tis Eloundas': firstRow,
+    'To Steki': getButton(page, t('editor.addRestaurant')),
+  };
+  for (const [name, button] of Object.entries(buttonsByName)) {
     await button.click();
-    await page.getByRole('textbox', { name: t('restaurantForm.fields.name'), exact: true }).fill('To Steki');
+    await getInput(page, t('restaurantForm.fields.name')).fill(name);
     await getButton(page, t('common.back')).click();
-    await getButton(page, t('restaurantForm.leave.keep')).click();
+    await clickInSheet(getButton(page, t('restaurantForm.leave.keep')));
   }
-  await expect(page.getByText(t('editor.restaurants.unsavedNew'))).toBeVisible();
+  const unsavedCard = page.getByRole('button', { name: t('editor.restaurants.count', { count: 2 }) });
+  await expect(unsavedCard).toBeVisible();
   await capture('editor-unsaved');
+  await unsavedCard.click();
+  await capture('editor-unsaved-sheet');
+  await getButton(page, t('common.close')).click();
 
   await phone.setOffline(true);
   await expect(page.getByText(t('editor.offline'))).toBeVisible();
@@ -88,14 +89,14 @@ test('queues', async ({ phone, page, api, editor, t, capture }) => {
   });
   await phone.launch();
   await signIn(page, t, editor);
-  await openSection(page, t('editor.sections.suggestions'));
+  await openTab(page, t('editor.sections.suggestions'));
   await expect(page.getByText('It is closed on Mondays now.')).toBeAttached();
   await capture('editor-suggestions');
   await getButton(page, t('editor.suggestions.reject')).first().click();
   await capture('editor-reject');
   await getButton(page, t('common.cancel')).click();
 
-  await openSection(page, t('editor.sections.flagged'));
+  await openTab(page, t('editor.sections.flagged'));
   await capture('editor-flagged');
   await getButton(page, t('common.remove')).first().click();
   await capture('editor-remove-review');

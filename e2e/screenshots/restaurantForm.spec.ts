@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import type { Locator, Page } from '@playwright/test';
+import { pickFiles } from '../support/pickers';
 import { signIn } from '../support/signIn';
 import { expect, test } from './fixtures';
 
@@ -114,9 +115,8 @@ test('new restaurant', async ({ phone, page, t, editor, capture }) => {
     if (requestCount === 1) return route.fulfill({ status: 500 });
     if (requestCount === 2) return route.fulfill({ status: 415, json: { code: 'notAnImage', message: '' } });
   });
-  const chooser = page.waitForEvent('filechooser');
-  await form.getButton('restaurantForm.photos.add.photoUrls').click();
-  await (await chooser).setFiles(['dakos', 'fava', 'seaside-terrace', 'mussels'].map(getImagePath));
+  const imagePaths = ['dakos', 'fava', 'seaside-terrace', 'mussels'].map(getImagePath);
+  await pickFiles(page, t('restaurantForm.photos.add.photoUrls'), imagePaths);
   await expect(page.getByText(t('errors.api.notAnImage'))).toBeVisible();
   await capture('restaurantForm-uploads');
 
@@ -163,7 +163,7 @@ test('loading, a note and a conflict', async ({ phone, page, t, api, editor, cap
 
   await form.getButton('common.back').click();
   await page.getByRole('tab', { name: t('editor.sections.suggestions') }).click();
-  await form.getButton('editor.suggestions.accept').last().click();
+  await form.getButton('editor.suggestions.accept').first().click();
   await expect(form.getInput('fields.name')).toBeVisible();
   await page.clock.fastForward(5000);
   await capture('restaurantForm-note');
