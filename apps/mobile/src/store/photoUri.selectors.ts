@@ -1,5 +1,4 @@
 import { PHOTO_WIDTHS, type PhotoSize } from '@kerasma/shared';
-import { selectIsOffline } from './catalog/catalog.selectors';
 import { selectPhotoFileUri } from './photoFiles.slice';
 import type { RootState } from './store';
 
@@ -9,11 +8,11 @@ interface PhotoRequest {
   size: PhotoSize;
 }
 
-/** Prefers a file on the phone, except that the full size is downloaded while there is a signal. */
+/** Prefers a stored file of any size, because a signal that the phone reports can be too weak for a download. */
 export function selectPhotoUri(state: RootState, { apiBaseUrl, url, size }: PhotoRequest): string {
-  const acceptsCardSize = size !== 'full' || selectIsOffline(state);
   return (
-    (acceptsCardSize ? selectPhotoFileUri(state, { url, size: 'card' }) : undefined) ??
+    selectPhotoFileUri(state, { url, size }) ??
+    selectPhotoFileUri(state, { url, size: 'card' }) ??
     selectPhotoFileUri(state, { url, size: 'full' }) ??
     getRemotePhotoUri({ apiBaseUrl, url, size })
   );

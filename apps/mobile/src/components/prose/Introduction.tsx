@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 export function Introduction({ headline, text }: { headline: string; text: string }): ReactElement {
   return (
     <View style={styles.introduction}>
-      <AppText role="heading" variant="serifHeading" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="serifHeading">
         {headline}
       </AppText>
       <AppText color="textMuted">{text}</AppText>

@@ -1,12 +1,13 @@
 import type { CatalogRestaurant } from '@kerasma/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/Icon';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { createThemedStyles, FONTS, MAX_BAR_FONT_SCALE, RADII, SPACING, type IconName } from '../../theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { createThemedStyles, FONTS, RADII, SPACING, type IconName } from '../../theme';
 import { listContactLinks, type ContactField } from './listContactLinks';
 
 const CONTACT_ICONS: Record<ContactField, IconName> = {
@@ -20,7 +21,7 @@ export function ContactActions({ restaurant }: { restaurant: CatalogRestaurant }
   const { t } = useTranslation();
   const styles = useStyles();
   const { openUrl } = useExternalLinks();
-  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const links = listContactLinks(restaurant);
   if (links.length === 0) return null;
 
@@ -30,7 +31,7 @@ export function ContactActions({ restaurant }: { restaurant: CatalogRestaurant }
         <Touchable
           key={field}
           onPress={() => openUrl(url)}
-          style={[styles.tile, hasLargeText && styles.wideTile]}
+          style={[styles.tile, isLargeText && styles.wideTile]}
         >
           <Icon name={CONTACT_ICONS[field]} size={17} color="accent" />
           <AppText variant="badge" style={styles.label}>

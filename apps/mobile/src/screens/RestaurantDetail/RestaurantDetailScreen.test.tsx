@@ -194,6 +194,14 @@ describe('content', () => {
     });
   });
 
+  it('says offline that the menu images are not stored', async () => {
+    const { goOffline } = await openRestaurant({ menuImageUrls: ['/photos/front'] });
+
+    await goOffline();
+
+    expect(screen.getByText(/The printed menu isn’t saved/)).toBeOnTheScreen();
+  });
+
   it('shows the Greek name, address and locality for a driver', async () => {
     const { user } = await openRestaurant({
       nameGreek: 'Ο Μύλος',

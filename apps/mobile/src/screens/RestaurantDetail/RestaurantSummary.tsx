@@ -2,7 +2,7 @@ import { CUISINE_LABELS, type CatalogRestaurant } from '@kerasma/shared';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { formatPriceLevel, joinTextParts } from '../../i18n/formatters';
+import { formatUnbreakablePriceLevel, joinTextParts } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles, SCREEN_MARGIN, SPACING } from '../../theme';
@@ -11,9 +11,6 @@ import { getAlternateName } from './getAlternateName';
 import { MainActions } from './MainActions';
 import { RestaurantStatus } from './RestaurantStatus';
 import { PAGE_OVERLAP } from './useHeroLayout';
-
-/** The name is already large, and a long word would break at the full scale. */
-const MAX_NAME_FONT_SCALE = 1.4;
 
 interface RestaurantSummaryProps {
   restaurant: CatalogRestaurant;
@@ -33,13 +30,17 @@ export const RestaurantSummary = memo(function RestaurantSummary({
   return (
     <View style={styles.summary}>
       <View>
-        <AppText role="heading" variant="serifTitle" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+        <AppText role="heading" variant="serifTitle">
           {formatName(restaurant)}
         </AppText>
         {!!alternateName && <AppText color="textMuted">{alternateName}</AppText>}
       </View>
       <AppText>
-        {joinTextParts([cuisines, formatPriceLevel(restaurant.priceLevel), formatLocality(restaurant)])}
+        {joinTextParts([
+          cuisines,
+          formatUnbreakablePriceLevel(restaurant.priceLevel),
+          formatLocality(restaurant),
+        ])}
       </AppText>
       <RestaurantStatus restaurant={restaurant} />
       <View style={styles.actions}>

@@ -32,6 +32,7 @@ export const detail: Translation<typeof english> = {
     showAll: 'Δείτε και τα {{total}} πιάτα',
     pages: 'Έντυπος κατάλογος',
     page: 'Σελίδα καταλόγου {{position}} από {{total}}',
+    notStored: 'Ο έντυπος κατάλογος δεν είναι αποθηκευμένος στο κινητό και χρειάζεται σήμα.',
     empty: 'Δεν έχουμε ακόμη το μενού. Ρωτήστε τι μαγείρεψαν σήμερα.',
   },
   unlisted: {

@@ -29,6 +29,7 @@ export const detail = {
     showAll: 'Show all {{total}} dishes',
     pages: 'Printed menu',
     page: 'Menu page {{position}} of {{total}}',
+    notStored: 'The printed menu isn’t saved on this phone, so it needs a signal.',
     empty: 'We don’t have the menu yet. Ask what’s cooking today.',
   },
   unlisted: {

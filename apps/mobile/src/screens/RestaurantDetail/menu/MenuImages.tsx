@@ -5,6 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Icon } from '../../../components/Icon';
 import { Photo } from '../../../components/Photo';
+import { selectIsOffline } from '../../../store/catalog/catalog.selectors';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPhotoFileUri } from '../../../store/photoFiles.slice';
 import { createThemedStyles, RADII, SCREEN_MARGIN, SPACING } from '../../../theme';
 import { PhotoViewer } from '../PhotoViewer';
 
@@ -12,6 +15,9 @@ export function MenuImages({ urls, hasTitle }: { urls: string[]; hasTitle: boole
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewerIndex, setViewerIndex] = useState<number>();
+  const isMissingOffline = useAppSelector(
+    state => selectIsOffline(state) && urls.some(url => !selectPhotoFileUri(state, { url, size: 'full' })),
+  );
 
   return (
     <View>
@@ -40,6 +46,11 @@ export function MenuImages({ urls, hasTitle }: { urls: string[]; hasTitle: boole
           </Touchable>
         ))}
       </ScrollView>
+      {isMissingOffline && (
+        <AppText variant="caption" color="textMuted" style={styles.note}>
+          {t('detail.menu.notStored')}
+        </AppText>
+      )}
       {viewerIndex !== undefined && (
         <PhotoViewer urls={urls} initialIndex={viewerIndex} onClose={() => setViewerIndex(undefined)} />
       )}
@@ -49,6 +60,7 @@ export function MenuImages({ urls, hasTitle }: { urls: string[]; hasTitle: boole
 
 const useStyles = createThemedStyles(colors => ({
   title: { marginTop: 20, marginBottom: SPACING.sm },
+  note: { marginTop: SPACING.sm },
   scroller: { marginHorizontal: -SCREEN_MARGIN },
   pages: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   page: {
