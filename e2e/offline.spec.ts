@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { clickInSheet } from './support/clickInSheet';
 import { expect, test } from './support/fixtures';
 
 async function expectLoadedImage(container: Locator): Promise<void> {
@@ -19,10 +20,9 @@ test('searches, shakes and opens an unseen restaurant with the API blocked', asy
 
   await page.getByRole('tab', { name: t('common.tabs.discover') }).click();
   await phone.shake();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('randomPick.open'), exact: true })
-    .click();
+  await clickInSheet(
+    page.getByRole('dialog').getByRole('button', { name: t('randomPick.open'), exact: true }),
+  );
   await expect(page.getByRole('heading', { name: t('detail.fromTheGuide') })).toBeVisible();
   await expect(page.getByRole('listitem', { name: /^Today, Friday: / })).toBeVisible();
 });
@@ -60,4 +60,41 @@ test('shows the photos of a saved region offline after a restart', async ({ phon
     .getByRole('button', { name: t('detail.menu.page', { position: 1, total: menuImageUrls.length }) })
     .click();
   await expectLoadedImage(page.getByRole('dialog'));
+});
+
+test('sends a review and a report that were written offline', async ({ phone, page, api, editor, t }) => {
+  const pressButton = (name: string): Promise<void> => page.getByRole('button', { name }).click();
+  const { id } = await api.findRestaurant('Tria Kymata');
+  await phone.launch();
+  await expect(page.getByRole('heading', { name: t('discover.openNow') })).toBeVisible();
+  await phone.setOffline(true);
+  await phone.restart(`/r/${id}`);
+
+  await pressButton(t('reviews.write'));
+  await page.getByRole('radio', { name: t('reviews.stars', { count: 4 }) }).click();
+  await page.getByRole('textbox', { name: t('reviews.form.name') }).fill('Zenobia');
+  await page.getByRole('textbox', { name: t('reviews.form.text') }).fill('Lovely octopus here.');
+  await pressButton(t('reviews.form.post'));
+  await expect(page.getByText(t('reviews.form.draftKept'))).toBeVisible();
+  await pressButton(t('common.back'));
+  await pressButton(t('detail.reportMistake'));
+  await page.getByRole('radio', { name: t('suggestions.mistake.wrongHours.title') }).click();
+  await pressButton(t('suggestions.mistake.send'));
+  await expect(page.getByText(t('suggestions.draftKept'))).toBeVisible();
+
+  await phone.restart('/app');
+  await phone.setOffline(false);
+  await page.getByRole('tab', { name: t('common.tabs.more') }).click();
+  await pressButton('Tria Kymata');
+  await pressButton(t('reviews.form.post'));
+  await pressButton(t('suggestions.list.title'));
+  await pressButton(t('suggestions.list.sendAgain'));
+  await expect(page.getByText(t('suggestions.mistake.sent'))).toBeVisible();
+
+  const reviews = await (await api.request.get(`/restaurants/${id}/reviews`)).json();
+  const reports = await (await api.request.get('/editor/suggestions', { headers: editor.headers })).json();
+  expect(reviews.items[0]).toMatchObject({ authorName: 'Zenobia' });
+  expect(reports.items).toContainEqual(
+    expect.objectContaining({ restaurantId: id, mistakeType: 'wrongHours' }),
+  );
 });

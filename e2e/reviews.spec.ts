@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { clickInSheet } from './support/clickInSheet';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const RESTAURANT_NAME = 'Tria Kymata';
 const REVIEW_TEXT = 'Lovely octopus here.';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function postReview(page: Page, text: string) {
   await getButton(page, 'Write review').click();
@@ -26,6 +24,10 @@ test('switches a vote, and another phone sees the counts', async ({ phone, page,
   await page.getByRole('checkbox', { name: /^Like/ }).click();
   await page.getByRole('checkbox', { name: /^Dislike/ }).click();
   await expect(page.getByRole('checkbox', { name: `Dislike · ${dislikeCount + 1}` })).toBeChecked();
+
+  await expect
+    .poll(async () => (await api.request.get(`/restaurants/${id}`)).json())
+    .toMatchObject({ dislikeCount: dislikeCount + 1 });
 
   await secondPhone.launch({ path: `/r/${id}` });
   await expect(secondPhone.page.getByRole('checkbox')).toHaveText([
@@ -83,8 +85,8 @@ test('tells the author when a third flag hides the review', async ({ phone, page
 
   await secondPhone.launch({ path: `/r/${id}` });
   await getButton(secondPhone.page, 'Options for the review by Zenobia').click();
-  await getButton(secondPhone.page, 'Report review').click();
-  await getButton(secondPhone.page, 'Report').click();
+  await clickInSheet(getButton(secondPhone.page, 'Report review'));
+  await clickInSheet(getButton(secondPhone.page, 'Report'));
   await expect(secondPhone.page.getByText(REVIEW_TEXT)).toHaveCount(0);
 
   await phone.restart(`/r/${id}`);
@@ -103,7 +105,7 @@ test('deletes the vote and the review with "Delete my data"', async ({ phone, pa
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, 'Privacy and my data').click();
   await getButton(page, 'Delete my data').click();
-  await getButton(page, 'Delete everything').click();
+  await clickInSheet(getButton(page, 'Delete everything'));
 
   await expect(page.getByText('Your data has been deleted')).toBeVisible();
   expect(await getDetail()).toEqual(expected);
