@@ -43,8 +43,7 @@ function assertNoForbiddenSource(bundlePath) {
 
 function compileBytecode(bundlePath) {
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
-  // Gradle's flags. -output-source-map moves the debug information out of the bytecode; Xcode passes it only
-  // when SOURCEMAP_FILE is set.
+  // The release builds' flags. -output-source-map moves the debug information out of the bytecode.
   runCommand(HERMESC_PATH, [
     '-emit-binary',
     '-O',
