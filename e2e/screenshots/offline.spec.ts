@@ -23,7 +23,9 @@ test('offline guide', async ({ phone, page, t, language, capture }) => {
 
   await page.route(/\/api\/photos/, route => route.fulfill({ status: 500 }));
   await phone.returnToForeground();
-  await page.getByText(t('offlineGuide.failure.server')).scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('offlineGuide.failure.server'))
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
   await capture('offline-guide-failure');
 
   await phone.setOffline(true);

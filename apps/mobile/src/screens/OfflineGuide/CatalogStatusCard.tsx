@@ -42,7 +42,7 @@ export function CatalogStatusCard({ restaurantCount }: { restaurantCount: number
       </View>
       <Divider />
       <View style={styles.lastSync}>
-        <AppText variant="caption" color="textMuted" style={styles.text}>
+        <AppText variant="caption" color="textMuted" style={styles.lastSyncText}>
           {describeLastSync()}
         </AppText>
         {refreshing ? (
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 14 },
   text: { flex: 1, gap: 2 },
   lastSync: { flexDirection: 'row', alignItems: 'center' },
+  lastSyncText: { flex: 1, paddingVertical: SPACING.sm },
   spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });

@@ -29,7 +29,7 @@ export const RestaurantSummary = memo(function RestaurantSummary({
 
   return (
     <View style={styles.summary}>
-      <View>
+      <View style={styles.names}>
         <AppText role="heading" variant="serifTitle">
           {formatName(restaurant)}
         </AppText>
@@ -62,5 +62,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: PAGE_OVERLAP,
     backgroundColor: colors.background,
   },
+  names: { gap: 2 },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 }));
