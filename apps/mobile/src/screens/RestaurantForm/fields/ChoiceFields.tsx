@@ -23,7 +23,7 @@ import { useChipColumnStyle } from './useChipColumnStyle';
 import { useFormField } from './useFormField';
 
 /** The window width, at the default text size, from which the four region labels fit on one line. */
-const MIN_REGION_ROW_WIDTH = 375;
+const MIN_REGION_ROW_WIDTH = 390;
 
 function ChipField({
   name,
