@@ -83,3 +83,23 @@ test('goes from Nearby through a pin to directions', async ({ phone, page }) => 
 
   await expect.poll(() => phone.getEvents('openDirections')).toHaveLength(1);
 });
+
+test('keeps a pin at the foot of the map clear of its preview', async ({ phone, page, api }) => {
+  await api.pool.query("UPDATE restaurants SET lat = 35.6, lng = 25.7 WHERE region = 'lasithi'");
+  await api.pool.query(
+    "UPDATE restaurants SET region = 'lasithi', lat = 35, lng = 25.7 WHERE name = 'Tria Kymata'",
+  );
+  await phone.launch();
+  await page.getByRole('button', { name: /^Lasithi/ }).click();
+  await openTab(page, 'Map');
+  const pin = page.getByTestId('map').getByLabel(/^Tria Kymata/);
+  const previewRow = page.getByRole('dialog').getByRole('button', { name: /^Tria Kymata/ });
+
+  await pin.click();
+  await expect(page.getByRole('button', { name: 'View details' })).toBeInViewport({ ratio: 1 });
+
+  await expect(async () => {
+    const [pinBox, rowBox] = await Promise.all([pin.boundingBox(), previewRow.boundingBox()]);
+    expect(pinBox && pinBox.y + pinBox.height).toBeLessThan(rowBox?.y ?? 0);
+  }).toPass({ timeout: 10_000 });
+});

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -22,6 +22,8 @@ interface SheetProps {
   hasOwnList?: boolean;
   /** Stays in view while the body scrolls. */
   footer?: ReactNode;
+  /** Reports the sheet's resting frame, in window coordinates. */
+  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function Sheet({
   isCompact = false,
   hasOwnList = false,
   footer,
+  onLayout,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -60,6 +63,7 @@ export function Sheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
+        onLayout={onLayout}
         onAccessibilityEscape={controller.close}
         style={[styles.sheet, { marginTop: insets.top }]}
       >

@@ -1,7 +1,7 @@
 import type { IslandTime, SearchResult } from '@kerasma/shared';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useExternalLinks } from '../../../hooks/useExternalLinks';
 import { useOpenRestaurant } from '../../../hooks/useOpenRestaurant';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -13,14 +13,14 @@ import { Sheet } from '../../sheets/Sheet';
 import type { SheetController } from '../../sheets/useSheet';
 import { ResultRow } from './ResultRow';
 
-interface PreviewSheetProps {
+interface PreviewSheetProps extends Pick<ViewProps, 'onLayout'> {
   controller: SheetController;
   /** The result of one pin, or the members of a cluster that cannot split. */
   results: SearchResult[];
   statusTime: IslandTime | undefined;
 }
 
-export function PreviewSheet({ controller, results, statusTime }: PreviewSheetProps): ReactElement {
+export function PreviewSheet({ controller, results, statusTime, onLayout }: PreviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatName } = useFormatters();
   const { openDirections } = useExternalLinks();
@@ -35,6 +35,7 @@ export function PreviewSheet({ controller, results, statusTime }: PreviewSheetPr
     <Sheet
       controller={controller}
       title={restaurant ? formatName(restaurant) : t('results.map.clusterTitle', { count: results.length })}
+      onLayout={onLayout}
       isCompact={!!restaurant}
     >
       <View style={styles.rows}>

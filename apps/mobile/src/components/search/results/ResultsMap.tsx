@@ -13,6 +13,7 @@ import { MapPin, type MapPinVariant } from '../../restaurant/MapPin';
 import { useSheet } from '../../sheets/useSheet';
 import { ClusterBubble } from './ClusterBubble';
 import { LocateButton } from './LocateButton';
+import { MapFrame } from './MapFrame';
 import { PreviewSheet } from './PreviewSheet';
 import { useResultMarkers } from './useResultMarkers';
 
@@ -43,6 +44,8 @@ export function ResultsMap({ filter, results, statusTime }: ResultsMapProps): Re
   // The results are copied, so that a preview survives its restaurant leaving an "open now" search.
   const [previewResults, setPreviewResults] = useState<SearchResult[]>([]);
   const selectedId = previewSheet.isVisible ? previewResults[0]?.restaurant.id : undefined;
+  const [previewTop, setPreviewTop] = useState<number>();
+  const hasPinPreview = previewSheet.isVisible && previewResults.length === 1;
   const markers = useResultMarkers(results, statusTime, selectedId);
   const bounds = useMemo(() => getBounds(results.map(result => result.restaurant)), [results]);
 
@@ -75,19 +78,26 @@ export function ResultsMap({ filter, results, statusTime }: ResultsMapProps): Re
 
   return (
     <View style={[styles.frame, { marginBottom }]}>
-      <Map
-        ref={mapRef}
-        initialBounds={bounds}
-        markers={markers}
-        renderMarker={renderMarker}
-        clustering={clustering}
-        colorScheme={colorScheme}
-        userPosition={userPosition}
-        onMarkerPress={restaurantId => showPreview([restaurantId])}
-        style={styles.map}
-      />
+      <MapFrame sheetTop={hasPinPreview ? previewTop : undefined}>
+        <Map
+          ref={mapRef}
+          initialBounds={bounds}
+          markers={markers}
+          renderMarker={renderMarker}
+          clustering={clustering}
+          colorScheme={colorScheme}
+          userPosition={userPosition}
+          onMarkerPress={restaurantId => showPreview([restaurantId])}
+          style={styles.map}
+        />
+      </MapFrame>
       <LocateButton onLocated={showPosition} />
-      <PreviewSheet controller={previewSheet} results={previewResults} statusTime={statusTime} />
+      <PreviewSheet
+        controller={previewSheet}
+        results={previewResults}
+        statusTime={statusTime}
+        onLayout={event => setPreviewTop(event.nativeEvent.layout.y)}
+      />
     </View>
   );
 }
