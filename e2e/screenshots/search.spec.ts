@@ -118,6 +118,17 @@ test('nearby', async ({ phone, page, t, capture }) => {
   await capture('search-nearby-list');
 });
 
+test('nearby after the permission is reset in Settings', async ({ phone, page, t, capture }) => {
+  await phone.launch({ position: 'denied' });
+  await getButton(page, t('discover.nearby')).click();
+  await getButton(page, t('results.nearby.openSettings')).click();
+  // The simulated permission is kept in a cookie.
+  await page.context().clearCookies();
+  await phone.returnToForeground();
+  await expect(getButton(page, t('results.nearby.allow'))).toBeVisible();
+  await capture('search-nearby-asking');
+});
+
 test('planning for May from abroad', async ({ phone, page, t, capture }) => {
   await phone.launch({
     position: 'offIsland',

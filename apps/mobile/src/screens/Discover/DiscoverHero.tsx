@@ -10,6 +10,7 @@ import { AppText } from '../../components/AppText';
 import { BackgroundImage } from '../../components/BackgroundImage';
 import { IconButton } from '../../components/controls/IconButton';
 import { PhotoScrim } from '../../components/PhotoScrim';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectIslandTime } from '../../store/deviceStatus.slice';
 import { useAppSelector } from '../../store/hooks';
@@ -27,6 +28,7 @@ export function DiscoverHero({ children, onLayout }: Pick<ViewProps, 'children' 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const image = useAppSelector(state => getHeroImage(selectIslandTime(state).time));
 
   function openSearch(): void {
@@ -40,7 +42,7 @@ export function DiscoverHero({ children, onLayout }: Pick<ViewProps, 'children' 
     <View onLayout={onLayout} style={[styles.hero, { paddingTop: insets.top }]}>
       <BackgroundImage source={image} />
       <PhotoScrim edge="top" height={insets.top + 96} opacity={0.6} />
-      {children && <PhotoScrim edge="bottom" height="70%" opacity={0.85} />}
+      {children && <PhotoScrim edge="bottom" height={isLargeText ? '75%' : '62%'} opacity={0.85} />}
       <View style={styles.header}>
         <AppText role="heading" variant="serifTitle" color="white" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('common.appName')}
