@@ -60,6 +60,7 @@ export const test = baseTest.extend<{ capture: (name: string) => Promise<void> }
         }
       }
       await page.emulateMedia({ colorScheme: 'light' });
+      await waitUntilSettled(page);
       testInfo.annotations.push({ type: CAPTURE_ANNOTATION_TYPE, description: name });
     });
   },

@@ -9,10 +9,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Remove this filter when react-native-modal stops using InteractionManager.
+// Remove each entry when its library stops causing it: react-native-modal, and Gesture Handler's swipeable.
+const LIBRARY_WARNING_PATTERN =
+  /InteractionManager has been deprecated|Dependencies should only be used on the web/;
 const printWarning = console.warn;
 console.warn = (...values) => {
-  if (!format(...values).startsWith('InteractionManager has been deprecated')) printWarning(...values);
+  if (!LIBRARY_WARNING_PATTERN.test(format(...values))) printWarning(...values);
 };
 
 let consoleErrors: string[] = [];

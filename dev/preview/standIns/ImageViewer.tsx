@@ -20,7 +20,13 @@ function ImagePager({ uris, initialIndex, renderHeader }: ImageViewerProps): Rea
         onScroll={event => setImageIndex(Math.round(event.currentTarget.scrollLeft / innerWidth))}
       >
         {uris.map((uri, index) => (
-          <img key={index} src={uri} alt="" draggable={false} />
+          <img
+            key={index}
+            src={uri}
+            alt=""
+            draggable={false}
+            onError={event => (event.currentTarget.style.visibility = 'hidden')}
+          />
         ))}
       </div>
       {imageIndex > 0 && (

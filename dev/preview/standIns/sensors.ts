@@ -20,12 +20,14 @@ export const location: LocationService = {
   checkPermission,
   requestPermission() {
     reportDeviceEvent({ kind: 'requestPermission' });
+    if (readSettings().position === 'asking') return new Promise(() => {});
     updateSettings({ hasRequestedPermission: true });
     return checkPermission();
   },
   async getPosition() {
-    const isGranted = (await checkPermission()) === 'granted';
-    return getPositionResult(isGranted ? readSettings().position : 'denied');
+    const position = (await checkPermission()) === 'granted' ? readSettings().position : 'denied';
+    if (position === 'asking' || position === 'locating') return new Promise(() => {});
+    return getPositionResult(position);
   },
   openSettings: async target => reportDeviceEvent({ kind: 'openSettings', target }),
 };

@@ -116,3 +116,26 @@
   z-index: -1;
   pointer-events: none !important;
 }
+
+/* react-native-web draws a small Material switch with a teal thumb. This draws it as iOS does. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+
+  & > div:first-child {
+    height: 100%;
+    border-radius: 15px !important;
+  }
+
+  & > div:nth-child(2) {
+    width: 26px !important;
+    height: 26px !important;
+    margin-top: 2px;
+    margin-inline-start: 2px !important;
+    background-color: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-inline-start: -28px !important;
+  }
+}

@@ -9,10 +9,12 @@ export interface FakeMapState {
   pressCoordinates: Coordinates;
   /** The arguments of every `showBounds` call. */
   shownBounds: MapBounds[];
+  /** The arguments of every `centerOn` call. */
+  centers: Coordinates[];
 }
 
 export function createFakeMapState(): FakeMapState {
-  return { pressCoordinates: HERAKLION_CENTRE, shownBounds: [] };
+  return { pressCoordinates: HERAKLION_CENTRE, shownBounds: [], centers: [] };
 }
 
 function groupByPosition(markers: MapMarker[]): MapMarker[][] {
@@ -26,7 +28,14 @@ function groupByPosition(markers: MapMarker[]): MapMarker[][] {
 
 /** A fully zoomed-in map: only markers with equal coordinates form a cluster, which cannot split. */
 export function FakeMap({ state, ref, markers, clustering, ...props }: MapProps & { state: FakeMapState }) {
-  useImperativeHandle(ref, () => ({ showBounds: bounds => void state.shownBounds.push(bounds) }), [state]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      showBounds: bounds => void state.shownBounds.push(bounds),
+      centerOn: center => void state.centers.push(center),
+    }),
+    [state],
+  );
 
   function renderGroup(group: MapMarker[]) {
     if (clustering && group.length > 1) {
