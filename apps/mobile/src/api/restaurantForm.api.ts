@@ -1,6 +1,7 @@
 import type { EditorRestaurant, RestaurantContent, RestaurantUpdate, UploadedPhoto } from '@kerasma/shared';
 import type { PickedFile } from '../device/DeviceServices';
 import { api } from './api';
+import { createUploadBody } from './createUploadBody';
 
 export const restaurantFormApi = api.injectEndpoints({
   endpoints: build => ({
@@ -29,8 +30,7 @@ export const restaurantFormApi = api.injectEndpoints({
     }),
     uploadPhoto: build.mutation<UploadedPhoto, { file: PickedFile; onProgress: (fraction: number) => void }>({
       query({ file, onProgress }) {
-        const body = new FormData();
-        body.append('file', file.formDataPart);
+        const body = createUploadBody(file);
         return { url: '/editor/photos', method: 'POST', body, onUploadProgress: onProgress };
       },
     }),

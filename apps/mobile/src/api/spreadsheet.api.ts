@@ -5,6 +5,7 @@ import { selectIslandTime } from '../store/deviceStatus.slice';
 import { editorSessionExpired } from '../store/session.slice';
 import type { AppThunk } from '../store/store';
 import { api } from './api';
+import { createUploadBody } from './createUploadBody';
 import type { ApiFailure } from './ApiFailure';
 
 const IMPORT_PROCESSING_TIMEOUT_MS = 60_000;
@@ -24,8 +25,7 @@ export const { useImportSpreadsheetMutation } = api.injectEndpoints({
   endpoints: build => ({
     importSpreadsheet: build.mutation<ImportReport, ImportRequest>({
       query({ file, dryRun, onUploadProgress }) {
-        const body = new FormData();
-        body.append('file', file.formDataPart);
+        const body = createUploadBody(file);
         return {
           url: '/editor/restaurants/import',
           method: 'POST',
