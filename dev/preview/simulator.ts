@@ -2,11 +2,9 @@ import type { PositionResult } from '@kerasma/mobile/src/device/DeviceServices';
 import type { Coordinates } from '@kerasma/shared';
 import { TOWNS } from './towns';
 
-/** The permission prompt is never answered, or the position never arrives. */
-type PendingStep = 'asking' | 'locating';
-
+/** With `locating`, the position never arrives. */
 export type SimulatedPosition =
-  keyof typeof TOWNS | 'offIsland' | 'denied' | 'servicesOff' | 'timedOut' | PendingStep | Coordinates;
+  keyof typeof TOWNS | 'offIsland' | 'denied' | 'servicesOff' | 'timedOut' | 'locating' | Coordinates;
 
 /** Kept in a cookie, which the side panel, the app page, the Vite server and the browser tests can all read. */
 export interface SimulatorSettings {
@@ -61,7 +59,7 @@ export function updateSettings(changes: Partial<SimulatorSettings>): void {
   document.cookie = `${SETTINGS_COOKIE_NAME}=${encodeSettings({ ...readSettings(), ...changes })}; path=/`;
 }
 
-export function getPositionResult(position: Exclude<SimulatedPosition, PendingStep>): PositionResult {
+export function getPositionResult(position: Exclude<SimulatedPosition, 'locating'>): PositionResult {
   if (typeof position === 'object') return { kind: 'located', coordinates: position };
   if (position === 'denied' || position === 'servicesOff' || position === 'timedOut')
     return { kind: position };

@@ -129,6 +129,13 @@ test('nearby after the permission is reset in Settings', async ({ phone, page, t
   await capture('search-nearby-asking');
 });
 
+test('nearby while locating', async ({ phone, page, t, capture }) => {
+  await phone.launch({ position: 'locating' });
+  await getButton(page, t('discover.nearby')).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('search-nearby-locating');
+});
+
 test('planning for May from abroad', async ({ phone, page, t, capture }) => {
   await phone.launch({
     position: 'offIsland',

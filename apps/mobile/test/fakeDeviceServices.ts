@@ -5,7 +5,6 @@ import { FakeAccelerometer, FakeLocation, FakeNetwork } from './fakeDevice/senso
 import { FakeDownloads, FakeFileStorage, FakeStorage } from './fakeDevice/storage';
 import { FakeHaptics, FakeLinks, FakePickers, FakeShare, FakeSystem } from './fakeDevice/system';
 
-export { HERAKLION_CENTRE } from './fakeDevice/sensors';
 export { buildPickedFile } from './fakeDevice/system';
 
 export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;

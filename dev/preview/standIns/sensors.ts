@@ -20,13 +20,12 @@ export const location: LocationService = {
   checkPermission,
   requestPermission() {
     reportDeviceEvent({ kind: 'requestPermission' });
-    if (readSettings().position === 'asking') return new Promise(() => {});
     updateSettings({ hasRequestedPermission: true });
     return checkPermission();
   },
   async getPosition() {
     const position = (await checkPermission()) === 'granted' ? readSettings().position : 'denied';
-    if (position === 'asking' || position === 'locating') return new Promise(() => {});
+    if (position === 'locating') return new Promise(() => {});
     return getPositionResult(position);
   },
   openSettings: async target => reportDeviceEvent({ kind: 'openSettings', target }),

@@ -18,7 +18,7 @@ export interface ApiRequest {
   processingTimeoutMs?: number;
 }
 
-export type ApiResult<T> = { data: T; error?: undefined } | { data?: undefined; error: ApiFailure };
+type ApiResult<T> = { data: T; error?: undefined } | { data?: undefined; error: ApiFailure };
 
 export interface ApiClient {
   baseUrl: string;

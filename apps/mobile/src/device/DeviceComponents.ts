@@ -20,8 +20,6 @@ export interface MapMarker extends Coordinates {
 
 export interface MapHandle {
   showBounds(bounds: MapBounds): void;
-  /** Pans without zooming. */
-  centerOn(coordinates: Coordinates): void;
 }
 
 /** The app draws pins and cluster bubbles; the adapter centres them on their coordinates. */

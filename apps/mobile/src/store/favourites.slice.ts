@@ -2,7 +2,7 @@ import type { CatalogRestaurant } from '@kerasma/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** What a favourite shows once the guide no longer lists its restaurant. */
-export type RestaurantSnapshot = Pick<
+type RestaurantSnapshot = Pick<
   CatalogRestaurant,
   'name' | 'nameGreek' | 'region' | 'area' | 'areaGreek' | 'cuisines' | 'priceLevel'
 > & { coverPhotoUrl?: string };

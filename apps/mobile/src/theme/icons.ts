@@ -35,7 +35,6 @@ import { faDrumstickBite } from '@fortawesome/free-solid-svg-icons/faDrumstickBi
 import { faEarthEurope } from '@fortawesome/free-solid-svg-icons/faEarthEurope';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
-import { faEuroSign } from '@fortawesome/free-solid-svg-icons/faEuroSign';
 import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
@@ -142,7 +141,6 @@ export const ICONS = {
   edit: faPen,
   editor: faPenToSquare,
   email: faEnvelope,
-  euro: faEuroSign,
   expand: faExpand,
   eye: faEye,
   eyeSlash: faEyeSlash,

@@ -9,12 +9,10 @@ export interface FakeMapState {
   pressCoordinates: Coordinates;
   /** The arguments of every `showBounds` call. */
   shownBounds: MapBounds[];
-  /** The arguments of every `centerOn` call. */
-  centers: Coordinates[];
 }
 
 export function createFakeMapState(): FakeMapState {
-  return { pressCoordinates: HERAKLION_CENTRE, shownBounds: [], centers: [] };
+  return { pressCoordinates: HERAKLION_CENTRE, shownBounds: [] };
 }
 
 function groupByPosition(markers: MapMarker[]): MapMarker[][] {
@@ -28,14 +26,7 @@ function groupByPosition(markers: MapMarker[]): MapMarker[][] {
 
 /** A fully zoomed-in map: only markers with equal coordinates form a cluster, which cannot split. */
 export function FakeMap({ state, ref, markers, clustering, ...props }: MapProps & { state: FakeMapState }) {
-  useImperativeHandle(
-    ref,
-    () => ({
-      showBounds: bounds => void state.shownBounds.push(bounds),
-      centerOn: center => void state.centers.push(center),
-    }),
-    [state],
-  );
+  useImperativeHandle(ref, () => ({ showBounds: bounds => void state.shownBounds.push(bounds) }), [state]);
 
   function renderGroup(group: MapMarker[]) {
     if (clustering && group.length > 1) {

@@ -1,7 +1,7 @@
 import type { MapBounds, MapProps } from '@kerasma/mobile/src/device/DeviceComponents';
 import OpenLayersMap from 'ol/Map';
 import type MapBrowserEvent from 'ol/MapBrowserEvent';
-import { fromLonLat, toLonLat, transformExtent } from 'ol/proj';
+import { toLonLat, transformExtent } from 'ol/proj';
 import OpenLayersView from 'ol/View';
 import { type ReactElement, useCallback, useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
@@ -38,15 +38,9 @@ export function IslandMap({ ref, ...props }: MapProps): ReactElement {
     [map],
   );
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      showBounds: bounds => fitBounds(map, bounds, ANIMATION_DURATION_MS),
-      centerOn: ({ lat, lng }) =>
-        map.getView().animate({ center: fromLonLat([lng, lat]), duration: ANIMATION_DURATION_MS }),
-    }),
-    [map],
-  );
+  useImperativeHandle(ref, () => ({ showBounds: bounds => fitBounds(map, bounds, ANIMATION_DURATION_MS) }), [
+    map,
+  ]);
   useEffect(() => map.setLayers(createBaseLayers(colorScheme)), [map, colorScheme]);
   useEffect(() => {
     const reportPress = (event: MapBrowserEvent): void => {

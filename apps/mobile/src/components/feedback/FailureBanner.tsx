@@ -1,15 +1,22 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, toApiFailure } from '../../api/ApiFailure';
+import { selectIsOffline } from '../../store/catalog/catalog.selectors';
+import { useAppSelector } from '../../store/hooks';
 import { Banner } from './Banner';
 import { FAILURE_ICONS } from './failureIcons';
 
 /** Explains a failed send inside a form. Renders nothing without an `error`. */
 export function FailureBanner({ error }: { error: unknown }): ReactElement | null {
   const { t } = useTranslation();
-  if (!error) return null;
+  const isOffline = useAppSelector(selectIsOffline);
+  const [errorWhileOffline, setErrorWhileOffline] = useState<unknown>();
+  if (isOffline && error !== errorWhileOffline) setErrorWhileOffline(error);
 
   const { kind } = toApiFailure(error);
+  const hasReconnected = kind === 'offline' && !isOffline && error === errorWhileOffline;
+  if (!error || hasReconnected) return null;
+
   return (
     <Banner
       icon={FAILURE_ICONS[kind]}

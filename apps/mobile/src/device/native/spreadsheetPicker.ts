@@ -16,12 +16,12 @@ async function copyToCache(uri: string): Promise<string> {
 
 export async function pickSpreadsheet(): Promise<PickedFile | null> {
   try {
-    const [document] = await pick({ type: SPREADSHEET_TYPES });
-    const name = document.name ?? 'spreadsheet';
-    const uri = await copyToCache(document.uri);
+    const [file] = await pick({ type: SPREADSHEET_TYPES });
+    const name = file.name ?? 'spreadsheet';
+    const uri = await copyToCache(file.uri);
     // Android refuses to send a form part that has no type.
-    const type = document.type ?? 'application/octet-stream';
-    return { name, uri, sizeBytes: document.size ?? undefined, formDataPart: { uri, name, type } };
+    const type = file.type ?? 'application/octet-stream';
+    return { name, uri, sizeBytes: file.size ?? undefined, formDataPart: { uri, name, type } };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;

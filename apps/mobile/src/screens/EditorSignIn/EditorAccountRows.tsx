@@ -33,7 +33,7 @@ export function EditorAccountRows(): ReactElement {
     return (
       <RowGroup title={t('editor.account.title')}>
         <ListRow
-          icon="lock"
+          icon="signIn"
           label={t('editor.signIn.title')}
           onPress={() => navigation.navigate('EditorSignIn')}
         />

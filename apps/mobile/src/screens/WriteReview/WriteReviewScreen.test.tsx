@@ -64,6 +64,18 @@ it('remembers the author name for the next review', async () => {
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Maria');
 });
 
+it('stops saying "You’re offline" once the phone reconnects', async () => {
+  const { writeReview, pressButtons, goOffline, goOnline } = await openRestaurant();
+  await writeReview(TEXT);
+  await goOffline();
+  await pressButtons('Post review');
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+
+  await goOnline();
+
+  expect(screen.queryByText('You’re offline')).toBeNull();
+});
+
 it('keeps a draft through an offline send and a restart', async () => {
   const { writeReview, pressButtons, goOffline, restartApp } = await openRestaurant();
   await writeReview(TEXT);

@@ -8,16 +8,12 @@ import type { MapHandle } from '../../DeviceComponents';
 import { NativeMap } from './NativeMap';
 
 const mockAnimateToRegion = jest.fn();
-const mockAnimateCamera = jest.fn();
 
 jest.mock('react-native-config', () => ({}));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   function MockMapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({
-      animateToRegion: mockAnimateToRegion,
-      animateCamera: mockAnimateCamera,
-    }));
+    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return createElement('MapView', props);
   }
   return { __esModule: true, default: MockMapView, Marker: 'Marker', PROVIDER_GOOGLE: 'google' };
@@ -177,18 +173,6 @@ it('keeps the cluster index when only a variant changes', () => {
   setMarkers([buildMarker('a', 35.5, 24, 'selected')]);
 
   expect(getClusterIndex()).toBe(clusterIndex);
-});
-
-it('pans to a point without changing the zoom', () => {
-  const ref = createRef<MapHandle>();
-  renderMap([], { ref });
-
-  ref.current?.centerOn({ lat: 35.1, lng: 24.2 });
-
-  expect(mockAnimateCamera).toHaveBeenCalledWith(
-    { center: { latitude: 35.1, longitude: 24.2 } },
-    expect.anything(),
-  );
 });
 
 it('applies bounds that were requested before the map was ready', () => {

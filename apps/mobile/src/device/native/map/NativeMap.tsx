@@ -1,4 +1,3 @@
-import type { Coordinates } from '@kerasma/shared';
 import { useImperativeHandle, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,14 +48,7 @@ export function NativeMap({
   const pendingBoundsRef = useRef<MapBounds>(null);
   const pinElements = usePinElements(markers);
 
-  useImperativeHandle(ref, () => ({ showBounds, centerOn }));
-
-  function centerOn({ lat, lng }: Coordinates): void {
-    mapRef.current?.animateCamera(
-      { center: { latitude: lat, longitude: lng } },
-      { duration: CAMERA_ANIMATION_MS },
-    );
-  }
+  useImperativeHandle(ref, () => ({ showBounds }));
 
   function showBounds(bounds: MapBounds): void {
     // The native map drops a camera command that arrives before it is ready.
