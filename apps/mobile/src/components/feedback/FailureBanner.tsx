@@ -6,8 +6,14 @@ import { useAppSelector } from '../../store/hooks';
 import { Banner } from './Banner';
 import { FAILURE_ICONS } from './failureIcons';
 
+interface FailureBannerProps {
+  error: unknown;
+  /** Replaces the general advice under the title. */
+  message?: string;
+}
+
 /** Explains a failed send inside a form. Renders nothing without an `error`. */
-export function FailureBanner({ error }: { error: unknown }): ReactElement | null {
+export function FailureBanner({ error, message }: FailureBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const [errorWhileOffline, setErrorWhileOffline] = useState<unknown>();
@@ -17,11 +23,13 @@ export function FailureBanner({ error }: { error: unknown }): ReactElement | nul
   const hasReconnected = kind === 'offline' && !isOffline && error === errorWhileOffline;
   if (!error || hasReconnected) return null;
 
+  const description = describeFailure(error, t);
   return (
     <Banner
       icon={FAILURE_ICONS[kind]}
       tone={kind === 'offline' ? 'neutral' : 'danger'}
-      {...describeFailure(error, t)}
+      title={description.title}
+      message={message ?? description.message}
     />
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { describeFailure, hasErrorCode, toApiFailure } from '../../api/ApiFailure';
+import { hasErrorCode, toApiFailure } from '../../api/ApiFailure';
 import { useGetRestaurantFeedbackQuery } from '../../api/reviews.api';
 import { Banner } from '../../components/feedback/Banner';
 import { FailureBanner } from '../../components/feedback/FailureBanner';
-import { FAILURE_ICONS } from '../../components/feedback/failureIcons';
 
 export function SaveFailureBanner({
   restaurantId,
@@ -22,10 +21,8 @@ export function SaveFailureBanner({
 
   if (!error || isKeyboardVisible) return null;
 
-  const { kind } = toApiFailure(error);
-  if (kind !== 'refused') {
-    const { title } = describeFailure(error, t);
-    return <Banner icon={FAILURE_ICONS[kind]} title={title} message={t('reviews.form.draftKept')} />;
+  if (toApiFailure(error).kind !== 'refused') {
+    return <FailureBanner error={error} message={t('reviews.form.draftKept')} />;
   }
   if (!hasErrorCode(error, 'reviewExists') || feedback.isError) return <FailureBanner error={error} />;
   if (feedback.isFetching) return null;
