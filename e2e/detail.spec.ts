@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openDetailSection } from './support/locators';
 
 test('contacts and shares a restaurant from a link', async ({ phone, page, api, t }) => {
   const restaurant = await api.findRestaurant('Tria Kymata');
@@ -23,7 +24,7 @@ test('contacts and shares a restaurant from a link', async ({ phone, page, api, 
 test('scrolls to the section of a pressed tab and pins the header', async ({ phone, page, api, t }) => {
   await phone.launch({ path: `/r/${(await api.findRestaurant('Tria Kymata')).id}` });
 
-  await page.getByRole('tab', { name: t('detail.tabs.menu') }).click();
+  await openDetailSection(page, t('detail.tabs.menu'));
 
   await expect(page.getByRole('heading', { name: t('detail.tabs.menu'), exact: true })).toBeInViewport();
   await expect(
@@ -33,7 +34,9 @@ test('scrolls to the section of a pressed tab and pins the header', async ({ pho
 });
 
 test('selects the tab of the section that is scrolled into view', async ({ phone, page, api, t }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await phone.launch({ path: `/r/${(await api.findRestaurant('Tria Kymata')).id}` });
+  await openDetailSection(page, t('detail.tabs.menu'));
   const selectedTab = page.getByRole('tab', { selected: true }).first();
 
   await page

@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
+import { openDetailSection } from '../support/locators';
 import { expect, test } from './fixtures';
 
 const UNLISTED_ID = '5a3b1e00-0000-4000-8000-00000000ffff';
-
-async function selectTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).first().click();
-}
 
 // Tabs then jump to their sections, so no capture catches the page in motion.
 test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
@@ -17,7 +13,7 @@ test('restaurant', async ({ phone, page, api, t, capture }) => {
   await capture('detail');
 
   for (const section of ['overview', 'hours', 'menu', 'reviews']) {
-    await selectTab(page, t(`detail.tabs.${section}`));
+    await openDetailSection(page, t(`detail.tabs.${section}`));
     await capture(`detail-${section}`);
   }
 
@@ -32,7 +28,7 @@ test('long name', async ({ phone, page, api, t, capture }) => {
   await expect(page.getByRole('tablist')).toBeVisible();
   await capture('detail-long-name');
 
-  await selectTab(page, t('detail.tabs.overview'));
+  await openDetailSection(page, t('detail.tabs.overview'));
   await capture('detail-long-name-header');
 
   await page.getByRole('button', { name: t('detail.showInGreek') }).click();
@@ -49,7 +45,7 @@ test('many photos and dishes', async ({ phone, page, api, t, capture }) => {
   await capture('detail-viewer');
 
   await page.getByRole('button', { name: t('common.close') }).click();
-  await selectTab(page, t('detail.tabs.menu'));
+  await openDetailSection(page, t('detail.tabs.menu'));
   await capture('detail-long-menu');
 });
 
@@ -57,11 +53,11 @@ test('sparse entries', async ({ phone, page, api, t, capture }) => {
   await phone.launch({ path: `/r/${(await api.findRestaurant('Kafeneio I Syntrofia')).id}` });
   await expect(page.getByRole('tablist')).toBeVisible();
   await capture('detail-sparse');
-  await selectTab(page, t('detail.tabs.menu'));
+  await openDetailSection(page, t('detail.tabs.menu'));
   await capture('detail-sparse-menu');
 
   await phone.restart(`/r/${(await api.findRestaurant('Ampelofyllo')).id}`);
-  await selectTab(page, t('detail.tabs.menu'));
+  await openDetailSection(page, t('detail.tabs.menu'));
   await capture('detail-menu-images');
 });
 
@@ -76,7 +72,7 @@ test('temporarily closed', async ({ phone, page, api, t, capture }) => {
   await phone.launch({ path: `/r/${id}`, time: `${closedDateRanges[0]?.from}T18:00:00Z` });
   await expect(page.getByText(t('restaurant.status.temporarilyClosed'))).toBeVisible();
   await capture('detail-closure');
-  await selectTab(page, t('detail.tabs.hours'));
+  await openDetailSection(page, t('detail.tabs.hours'));
   await capture('detail-closure-hours');
 });
 

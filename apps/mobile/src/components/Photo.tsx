@@ -46,6 +46,7 @@ function FadingImage({
   size: PhotoSize;
   isOffline: boolean;
 }): ReactElement {
+  const styles = useStyles();
   const { CachedImage } = useDeviceServices().components;
   const [failure, setFailure] = useState<{ uri: string; wasOffline: boolean }>();
   const opacity = useSharedValue(0);
@@ -53,7 +54,11 @@ function FadingImage({
 
   // A change of the network status loads a failed image again.
   if (failure?.uri === uri && failure.wasOffline === isOffline) {
-    return <Icon name="restaurant" size={size === 'thumbnail' ? 20 : 36} color="inactive" />;
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.frame, styles.unavailable]}>
+        <Icon name="restaurant" size={size === 'thumbnail' ? 20 : 36} color="accent" />
+      </View>
+    );
   }
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
@@ -73,4 +78,5 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.control,
   },
+  unavailable: { backgroundColor: colors.accentTint },
 }));

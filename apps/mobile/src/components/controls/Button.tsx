@@ -52,7 +52,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[fill] }, style]}
       {...props}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} style={styles.spinner} />}
       {icon && !isBusy && <Icon name={icon} color={content} />}
       <AppText variant={isCompact ? 'bodyStrong' : 'rowTitle'} color={content} style={styles.label}>
         {label}
@@ -73,5 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.input },
+  // As wide as the icon that it replaces, so that a row of buttons does not wrap while one is busy.
+  spinner: { width: 16 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

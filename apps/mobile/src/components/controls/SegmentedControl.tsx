@@ -32,7 +32,7 @@ export function SegmentedControl<T extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: 5, bottom: 5 }}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, segment.icon && styles.withIcon, isSelected && styles.selected]}
           >
             {segment.icon && <Icon name={segment.icon} size={13} color={color} />}
             <AppText
@@ -60,9 +60,11 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.sm,
+    minWidth: 56,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.input - 3,
   },
+  withIcon: { paddingHorizontal: SPACING.sm },
   selected: { backgroundColor: colors.selectedSegment, boxShadow: SHADOWS.control },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

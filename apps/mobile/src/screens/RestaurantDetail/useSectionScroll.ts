@@ -72,6 +72,7 @@ export function useSectionScroll(sections: readonly Section[], headerHeight: num
     pinOffset,
     currentSection: sections[currentIndex] ?? 'overview',
     scrollToSection(section) {
+      if (heights.intro === undefined) return;
       const index = sections.indexOf(section);
       const y = Math.ceil(offsets[index] ?? 0);
       targetY.set(y);

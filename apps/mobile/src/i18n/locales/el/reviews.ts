@@ -3,8 +3,8 @@ import type { reviews as english } from '../en/reviews';
 
 export const reviews: Translation<typeof english> = {
   votes: {
-    like: 'Μου αρέσει · {{count, number}}',
-    dislike: 'Δεν μου αρέσει · {{count, number}}',
+    like: 'Μ’ αρέσει · {{count, number}}',
+    dislike: 'Δεν μ’ αρέσει · {{count, number}}',
     failed: '{{reason}} Η ψήφος σας δεν καταχωρίστηκε.',
   },
   title: 'Κριτικές',
