@@ -23,7 +23,7 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
-  tab: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 14 },
+  tab: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 14, letterSpacing: -0.25 },
   serifTitle: { fontFamily: FONTS.serifSemibold, fontSize: 28, lineHeight: 34 },
   serifHeading: { fontFamily: FONTS.serifSemibold, fontSize: 24, lineHeight: 30 },
   serifBody: { fontFamily: FONTS.serif, fontSize: 16, lineHeight: 25 },

@@ -90,7 +90,7 @@ export const reviews = {
     ratingRequired: 'Choose 1 to 5 stars',
     ratingLabels: { poor: 'Poor', fair: 'Fair', good: 'Good', veryGood: 'Very good', excellent: 'Excellent' },
     name: 'Your name',
-    namePlaceholder: 'A first name is enough',
+    namePlaceholder: 'A first name will do',
     text: 'Your review',
     textPlaceholder: 'What did you eat, and how was it?',
     tooShort: 'Write at least {{min}} characters',
