@@ -77,7 +77,7 @@ export function createFakeServer(fixtures: FakeServerFixtures = {}) {
     },
     /** Edits a restaurant as another editor would: `updatedAt` and `rowVersion` advance. */
     updateRestaurant(id: string, changes: Partial<EditorRestaurant>) {
-      reviseRestaurant(requireById(state.restaurants, id), changes);
+      reviseRestaurant(state, requireById(state.restaurants, id), changes);
     },
   };
 }

@@ -13,7 +13,7 @@ import {
 } from '@kerasma/shared';
 import { v4 as createUuid } from 'uuid';
 import { HttpError, NO_CONTENT, requireById, requireValid, slicePage, type RouteHandler } from './http';
-import { getTimestamp, reviseRestaurant, sortNewestFirst, type FakeServerState } from './state';
+import { getNextUpdatedAt, reviseRestaurant, sortNewestFirst, type FakeServerState } from './state';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -43,7 +43,7 @@ export function createDraft(
     likeCount: 0,
     dislikeCount: 0,
     rowVersion: 1,
-    updatedAt: getTimestamp(),
+    updatedAt: getNextUpdatedAt(state),
   };
   state.restaurants.push(draft);
   return draft;
@@ -105,7 +105,7 @@ export const EDITOR_RESTAURANT_ROUTES = {
     if (status === 'published') requireNoFieldErrors(validateForPublishing(content));
 
     const restaurant = { ...content, id, status, likeCount, dislikeCount, rowVersion, updatedAt };
-    reviseRestaurant(restaurant, {});
+    reviseRestaurant(state, restaurant, {});
     state.restaurants[state.restaurants.indexOf(stored)] = restaurant;
     return { status: 200, body: restaurant };
   },
@@ -119,14 +119,14 @@ export const EDITOR_RESTAURANT_ROUTES = {
   'POST /editor/restaurants/:id/publish': ({ state, id }) => {
     const restaurant = requireById(state.restaurants, id);
     requireNoFieldErrors(validateForPublishing(restaurant));
-    if (restaurant.status !== 'published') reviseRestaurant(restaurant, { status: 'published' });
+    if (restaurant.status !== 'published') reviseRestaurant(state, restaurant, { status: 'published' });
     return { status: 200, body: restaurant };
   },
 
   'POST /editor/restaurants/:id/unpublish': ({ state, id }) => {
     const restaurant = requireById(state.restaurants, id);
     if (restaurant.status === 'draft') throw new HttpError('conflict');
-    if (restaurant.status === 'published') reviseRestaurant(restaurant, { status: 'unpublished' });
+    if (restaurant.status === 'published') reviseRestaurant(state, restaurant, { status: 'unpublished' });
     return { status: 200, body: restaurant };
   },
 

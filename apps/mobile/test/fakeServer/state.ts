@@ -103,9 +103,18 @@ export function createEditorToken(state: FakeServerState): string {
   return token;
 }
 
-/** Applies an edit. `updatedAt` always advances, even while a fake clock stands still. */
-export function reviseRestaurant(restaurant: EditorRestaurant, changes: Partial<EditorRestaurant>): void {
-  const updatedAt = new Date(Math.max(Date.now(), Date.parse(restaurant.updatedAt) + 1)).toISOString();
+/** Is later than every stored `updatedAt`, even within one millisecond or while a fake clock stands still. */
+export function getNextUpdatedAt(state: FakeServerState): string {
+  const laterTimesMs = state.restaurants.map(restaurant => Date.parse(restaurant.updatedAt) + 1);
+  return new Date(Math.max(Date.now(), ...laterTimesMs)).toISOString();
+}
+
+export function reviseRestaurant(
+  state: FakeServerState,
+  restaurant: EditorRestaurant,
+  changes: Partial<EditorRestaurant>,
+): void {
+  const updatedAt = getNextUpdatedAt(state);
   Object.assign(restaurant, changes, { updatedAt, rowVersion: restaurant.rowVersion + 1 });
 }
 
